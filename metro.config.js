@@ -6,5 +6,7 @@ const serverDirectory = path.join(__dirname, 'server', path.sep);
 const escapedServerDirectory = serverDirectory.replace(/[^\w]/g, '\\$&');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this variable, so a new value must invalidate the cache.
+  cacheVersion: process.env.SHILA_API_URL ?? 'default',
   resolver: { blockList: [new RegExp(`^${escapedServerDirectory}`)] },
 });

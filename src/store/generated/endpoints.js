@@ -1,0 +1,4 @@
+import { baseApi } from '../baseApi';
+
+export const addTagTypes = [];
+export const api = baseApi;
