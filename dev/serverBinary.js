@@ -1,0 +1,36 @@
+const { spawnSync } = require('node:child_process');
+const { SERVER_DIRECTORY } = require('./settings');
+
+/** Compiles the dev server, showing Cargo's progress, and returns the binary's path. */
+const buildDevServer = () => {
+  const { error, status, stdout } = spawnSync(
+    'cargo',
+    [
+      'build',
+      '--example',
+      'dev_server',
+      '--message-format=json-render-diagnostics',
+    ],
+    {
+      cwd: SERVER_DIRECTORY,
+      encoding: 'utf8',
+      // Otherwise SQLx checks queries against DATABASE_URL, which may not exist yet.
+      env: { SQLX_OFFLINE: 'true', ...process.env },
+      maxBuffer: Infinity,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  if (error) {
+    throw new Error(`Cannot run cargo (${error.code}). Install Rust first.`);
+  }
+  if (status !== 0) {
+    throw new Error(`cargo build exited with status ${status}.`);
+  }
+  return stdout
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line))
+    .findLast(message => message.executable).executable;
+};
+
+module.exports = { buildDevServer };
