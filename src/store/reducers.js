@@ -1,7 +1,9 @@
+import { citySlice } from '../features/city/citySlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 
 /** Persisted, and kept after sign-out. */
 export const deviceReducers = {
+  city: citySlice.reducer,
   preferences: preferencesSlice.reducer,
 };
 

@@ -1,0 +1,6 @@
+export * from './enumOptions';
+export * from './errors';
+export * from './numbers';
+export * from './prices';
+export * from './text';
+export * from './time';
