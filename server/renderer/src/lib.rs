@@ -1,0 +1,1 @@
+//! Finds the floor in a room photo and renders stone slabs on it.

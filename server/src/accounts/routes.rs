@@ -1,0 +1,40 @@
+use actix_web::web::{Data, Json};
+use actix_web::{get, patch};
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use super::model::{User, UserChanges};
+use super::queries;
+use crate::auth::CurrentUser;
+use crate::error::ApiResult;
+use crate::http::ValidJson;
+use crate::state::AppState;
+
+pub fn configure(config: &mut ServiceConfig) {
+    config.service(get_me).service(update_me);
+}
+
+/// Returns the signed-in user.
+#[utoipa::path(tag = "account", security(("bearer" = [])), responses((status = OK, body = User)))]
+#[get("/me")]
+async fn get_me(state: Data<AppState>, user: CurrentUser) -> ApiResult<Json<User>> {
+    Ok(Json(queries::get_user(&state.pool, user.id).await?))
+}
+
+/// Changes the name that sellers see on the user's enquiries.
+#[utoipa::path(
+    tag = "account",
+    security(("bearer" = [])),
+    request_body = UserChanges,
+    responses((status = OK, body = User))
+)]
+#[patch("/me")]
+async fn update_me(
+    state: Data<AppState>,
+    user: CurrentUser,
+    ValidJson(changes): ValidJson<UserChanges>,
+) -> ApiResult<Json<User>> {
+    if let Some(display_name) = &changes.display_name {
+        queries::set_display_name(&state.pool, user.id, display_name).await?;
+    }
+    Ok(Json(queries::get_user(&state.pool, user.id).await?))
+}

@@ -1,0 +1,122 @@
+use std::net::{SocketAddr, TcpListener};
+
+use actix_web::body::MessageBody;
+use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
+use actix_web::middleware::DefaultHeaders;
+use actix_web::web::{self, Data};
+use actix_web::{App, HttpServer};
+use anyhow::Context;
+use graphile_worker::Worker;
+use tokio_util::sync::CancellationToken;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::http::fallback;
+use crate::http::rate_limit::RateLimits;
+use crate::realtime::{Relay, SocketService};
+use crate::state::AppState;
+use crate::{jobs, realtime, routes};
+
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 25;
+
+/// The HTTP server, the job worker and the socket relay of one instance.
+pub struct Application {
+    address: SocketAddr,
+    server: Server,
+    worker: Worker,
+    relay: Relay,
+    rate_limits: RateLimits,
+    shutdown: CancellationToken,
+}
+
+impl Application {
+    /// Binds the configured address. `configure_extra_routes` adds the entry point's own routes.
+    pub async fn build(
+        state: Data<AppState>,
+        configure_extra_routes: impl Fn(&mut web::ServiceConfig) + Clone + Send + 'static,
+    ) -> anyhow::Result<Self> {
+        let settings = &state.config.server;
+        let requested_address = SocketAddr::new(settings.api_host, settings.api_port);
+        let listener = TcpListener::bind(requested_address)
+            .with_context(|| format!("cannot listen on {requested_address} (API_PORT)"))?;
+        let address = listener.local_addr()?;
+
+        let shutdown = CancellationToken::new();
+        let worker = jobs::create_worker(state.clone(), shutdown.clone())
+            .await
+            .context("cannot start the job worker on DATABASE_URL")?;
+        let (socket_service, relay) = realtime::start(state.clone()).await?;
+        let socket_service = Data::new(socket_service);
+        let rate_limits = RateLimits::new(&state.config)?;
+
+        let app_rate_limits = rate_limits.clone();
+        let server = HttpServer::new(move || {
+            create_app(&state, &socket_service, &app_rate_limits)
+                .configure(configure_extra_routes.clone())
+        })
+        .tcp_nodelay(true)
+        .shutdown_signal(shutdown.clone().cancelled_owned())
+        .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+        .listen(listener)?
+        .run();
+
+        Ok(Self {
+            address,
+            server,
+            worker,
+            relay,
+            rate_limits,
+            shutdown,
+        })
+    }
+
+    pub fn address(&self) -> SocketAddr {
+        self.address
+    }
+
+    /// Serves until `shutdown_signal` completes, then finishes the requests and jobs in progress.
+    pub async fn run_until(self, shutdown_signal: impl Future<Output = ()>) -> anyhow::Result<()> {
+        let wait_for_signal = async {
+            shutdown_signal.await;
+            self.shutdown.cancel();
+            Ok(())
+        };
+        let prune_rate_limits = async {
+            self.shutdown
+                .run_until_cancelled(self.rate_limits.prune_periodically())
+                .await;
+            Ok(())
+        };
+        tokio::try_join!(
+            wait_for_signal,
+            prune_rate_limits,
+            self.relay.run(&self.shutdown),
+            async { self.server.await.context("the HTTP server failed") },
+            async { self.worker.run().await.context("the job worker failed") },
+        )?;
+        Ok(())
+    }
+}
+
+fn create_app(
+    state: &Data<AppState>,
+    socket_service: &Data<SocketService>,
+    rate_limits: &RateLimits,
+) -> App<
+    impl ServiceFactory<
+        ServiceRequest,
+        Config = (),
+        Response = ServiceResponse<impl MessageBody + use<>>,
+        Error = actix_web::Error,
+        InitError = (),
+    > + use<>,
+> {
+    App::new()
+        .app_data(state.clone())
+        .app_data(socket_service.clone())
+        .configure(fallback::configure)
+        .configure(|config| routes::configure(&mut ServiceConfig::new(config)))
+        .wrap(rate_limits.create_sign_in_middleware())
+        .wrap(rate_limits.create_detail_middleware())
+        .wrap(DefaultHeaders::new().add(("X-Content-Type-Options", "nosniff")))
+        .wrap(crate::http::logging::create_middleware())
+}

@@ -1,0 +1,19 @@
+//! Extractors and middleware that belong to no domain.
+
+pub mod client_ip;
+pub mod fallback;
+pub mod logging;
+pub mod rate_limit;
+mod valid_json;
+
+use actix_web::HttpRequest;
+use actix_web::web::Data;
+
+pub use client_ip::ClientIp;
+pub use valid_json::ValidJson;
+
+use crate::state::AppState;
+
+pub fn get_state(request: &HttpRequest) -> &Data<AppState> {
+    request.app_data().expect("create_app registers AppState")
+}

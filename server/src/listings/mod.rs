@@ -1,0 +1,3 @@
+//! Product and service listings.
+
+pub mod attributes;

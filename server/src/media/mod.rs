@@ -1,0 +1,4 @@
+//! Uploaded images and videos.
+
+pub mod model;
+pub mod urls;

@@ -1,0 +1,10 @@
+//! The route table, shared by the server and the OpenAPI document.
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure(config: &mut ServiceConfig) {
+    crate::accounts::routes::configure(config);
+    crate::auth::routes::configure(config);
+    crate::health::configure(config);
+    crate::realtime::bridge::configure(config);
+}

@@ -1,0 +1,10 @@
+//! Integration tests: each gets a real server on its own port, database and media directory.
+#![allow(clippy::unwrap_used)]
+
+#[path = "../../dev/config.rs"]
+mod dev_config;
+#[path = "../../dev/stand_ins/mod.rs"]
+mod stand_ins;
+mod support;
+
+mod auth;

@@ -1,0 +1,26 @@
+mod app;
+mod client;
+mod database;
+mod socket;
+mod users;
+
+use std::time::{Duration, Instant};
+
+pub use app::TestApp;
+pub use client::{ApiClient, ApiResponse};
+pub use socket::TestSocket;
+
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+const POLL_INTERVAL: Duration = Duration::from_millis(50);
+
+/// Polls `condition` until it holds; panics with `description` after [`WAIT_TIMEOUT`].
+pub async fn wait_until(description: &str, condition: impl AsyncFn() -> bool) {
+    let deadline = Instant::now() + WAIT_TIMEOUT;
+    while !condition().await {
+        assert!(
+            Instant::now() < deadline,
+            "timed out waiting until {description}"
+        );
+        tokio::time::sleep(POLL_INTERVAL).await;
+    }
+}
