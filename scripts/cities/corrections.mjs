@@ -52,6 +52,7 @@ export const POPULATIONS = {
   Silvassa: 98000,
   Bijolia: 14000,
   Bilimora: 53000,
+  Daman: 44000,
   Gurugram: 877000,
   Jigani: 17000,
   Kallakurichi: 52000,
@@ -89,6 +90,7 @@ export const EXCLUDED_NAMES = new Set([
 
 /** Cities next to a larger one that buyers regard as separate markets. */
 export const SATELLITE_CITY_NAMES = new Set([
+  'Daman',
   'Faridabad',
   'Gandhinagar',
   'Ghaziabad',

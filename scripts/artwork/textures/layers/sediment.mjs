@@ -1,5 +1,12 @@
 /** Continuous colour variation. Each export creates a layer: a function that paints on a Slab. */
-import { SIZE, distortField, sampleField, smoothStep } from '../fields.mjs';
+import {
+  SIZE,
+  blurField,
+  createEmptyField,
+  distortField,
+  sampleField,
+  smoothStep,
+} from '../fields.mjs';
 import { parseColor } from '../Slab.mjs';
 
 /** Translucent patches. `threshold` and `softness` are in standard deviations of the noise. */
@@ -78,31 +85,40 @@ export const createGrain =
     slab.shade(index => 1 + noise[index] * contrast);
   };
 
-/** A split face lit from the upper left: flakes of random thickness over a gentle undulation. */
+/** Raises the surface by one level wherever a noise field crosses zero, as overlapping flakes do. */
+function createFlakeLevels(slab, flakeCount, stretch) {
+  const levels = createEmptyField();
+  for (let flakeIndex = 0; flakeIndex < flakeCount; flakeIndex++) {
+    const outline = slab.createBeddedNoise(128, 0.52, stretch);
+    const thickness = slab.createNoise(128, 0.55);
+    for (let index = 0; index < levels.length; index++) {
+      levels[index] +=
+        smoothStep(outline[index], 0, 0.035) *
+        smoothStep(thickness[index], 0.1, 1.2);
+    }
+  }
+  return levels;
+}
+
+/** A split face lit from the upper left: flakes over a gentle undulation. */
 export const createCleft =
-  (depth, { stretch = 2.5, flakeCount = 2.2, roughness = 0.58 } = {}) =>
+  (depth, { stretch = 2, flakeCount = 5 } = {}) =>
   slab => {
-    const flakes = slab.createBeddedNoise(256, roughness, stretch);
-    const undulation = slab.createBeddedNoise(64, 0.56, stretch);
-    const stepHeights = slab.createNoise(128, 0.55);
-    const levelTones = Array.from({ length: 64 }, () => slab.getRandomNormal());
-    const levels = flakes.map(value => value * flakeCount + 32);
-    const terraces = levels.map(
-      level => Math.floor(level) + smoothStep(level % 1, 0.94, 0.06),
-    );
+    const levels = createFlakeLevels(slab, flakeCount, stretch);
+    const softLevels = blurField(levels, 6);
+    const undulation = slab.createBeddedNoise(128, 0.55, stretch);
     const getSlope = (field, index) => {
       const x = Math.max(2, index % SIZE);
       const y = Math.max(2, Math.floor(index / SIZE));
       return sampleField(field, x, y) - sampleField(field, x - 1.2, y - 2);
     };
     slab.shade(index => {
-      const stepSlope =
-        getSlope(terraces, index) * smoothStep(stepHeights[index], -0.2, 1.4);
-      const slope = stepSlope * 0.75 + getSlope(undulation, index) * 0.75;
+      const slope =
+        getSlope(levels, index) * 1.3 +
+        getSlope(softLevels, index) * 3 +
+        getSlope(undulation, index) * 2;
       return (
-        1 +
-        depth *
-          (Math.tanh(slope) + levelTones[Math.floor(levels[index])] * 0.07)
+        1 + depth * (Math.tanh(slope) + (levels[index] - flakeCount / 4) * 0.16)
       );
     });
   };

@@ -89,7 +89,7 @@ export const GRANITE_RECIPES = {
   'alaska-white': {
     baseColor: '#e2ded5',
     beddingDegrees: -30,
-    foldDistance: 35,
+    foldDistance: 12,
     layers: [
       createCrystals(['#f1eee8', '#d9d4c8', '#bcbab6', '#e9e2d3'], {
         size: 42,
@@ -118,6 +118,8 @@ export const GRANITE_RECIPES = {
         share: 0.04,
         clustering: 0.08,
       }),
+      createClouds('#8d8a85', 0.3, { scale: 16, roughness: 0.9 }),
+      createCrystals(['#f4f1ea', '#a09c95'], { size: 5, opacity: 0.2 }),
       createGrain(0.022),
     ],
   },

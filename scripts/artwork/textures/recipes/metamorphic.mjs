@@ -13,12 +13,12 @@ import { createVeins } from '../layers/veins.mjs';
 
 export const METAMORPHIC_RECIPES = {
   'markapur-black': {
-    baseColor: '#393d42',
+    baseColor: '#454a50',
     beddingDegrees: -25,
     layers: [
       createClouds('#26292d', 0.75, { stretch: 3, threshold: 0.3 }),
       createClouds('#545a60', 0.6, { scale: 64, stretch: 4, roughness: 0.8 }),
-      createCleft(0.55, { stretch: 3.5, flakeCount: 3 }),
+      createCleft(0.55, { stretch: 2.5, flakeCount: 7 }),
       createGrain(0.04),
     ],
   },
@@ -31,14 +31,14 @@ export const METAMORPHIC_RECIPES = {
         threshold: 0.3,
         softness: 0.6,
       }),
-      createClouds('#9a5c35', 0.85, {
+      createClouds('#8d5d3e', 0.85, {
         scale: 256,
         roughness: 0.76,
         threshold: 0.4,
         softness: 0.6,
         stretch: 2,
       }),
-      createClouds('#c49b5e', 0.75, {
+      createClouds('#b39563', 0.75, {
         roughness: 0.8,
         threshold: 1,
         softness: 0.7,
@@ -50,18 +50,18 @@ export const METAMORPHIC_RECIPES = {
         threshold: 1.5,
         softness: 0.7,
       }),
-      createCleft(0.42, { flakeCount: 2.8 }),
+      createCleft(0.42, { flakeCount: 6 }),
       createGrain(0.04),
     ],
   },
   'himachal-green': {
     baseColor: '#68786b',
-    beddingDegrees: 58,
+    beddingDegrees: -42,
     layers: [
       createClouds('#4a5a51', 0.8, { stretch: 3, threshold: 0.3 }),
       createClouds('#909b87', 0.65, { scale: 64, stretch: 4, roughness: 0.8 }),
       createClouds('#94825a', 0.45, { threshold: 1.5 }),
-      createCleft(0.4, { stretch: 3, flakeCount: 2.8 }),
+      createCleft(0.4, { stretch: 3, flakeCount: 6 }),
       createGrain(0.035),
     ],
   },
