@@ -1,8 +1,12 @@
 //! Mail to the moderators.
 
+mod smtp;
+
 use async_trait::async_trait;
 use graphile_worker::{IntoTaskHandlerResult, TaskHandler, WorkerContext};
 use serde::{Deserialize, Serialize};
+
+pub use smtp::{SmtpMailer, SmtpSettings};
 
 use crate::jobs;
 

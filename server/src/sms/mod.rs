@@ -1,9 +1,11 @@
 //! Outgoing SMS. In India the text must match a template registered with the carriers (DLT).
 
+mod kannel;
 mod templates;
 
 use async_trait::async_trait;
 
+pub use kannel::{KannelSettings, KannelSmsSender};
 pub use templates::SmsTemplates;
 
 #[derive(Debug, Clone)]

@@ -8,3 +8,4 @@ mod stand_ins;
 mod support;
 
 mod auth;
+mod requests;

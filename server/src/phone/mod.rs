@@ -97,3 +97,6 @@ fn is_national_number(candidate: &str) -> bool {
         && !candidate.starts_with('0')
         && candidate.bytes().all(|byte| byte.is_ascii_digit())
 }
+
+#[cfg(test)]
+mod tests;
