@@ -56,6 +56,7 @@ export default defineConfig({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       resolve: { extensions: EXTENSIONS },

@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { AppServices } from './components/providers/AppServices';
+import { CrashBoundary } from './components/providers/CrashBoundary';
 import { DeviceContext } from './components/providers/DeviceContext';
 import { restoreSession } from './features/auth/session';
 import { RootNavigator } from './navigation';
@@ -27,7 +28,9 @@ export const createApp = ({ apiUrl, device }) => {
               onBeforeLift={() => store.dispatch(restoreSession())}
             >
               <AppServices />
-              <RootNavigator />
+              <CrashBoundary>
+                <RootNavigator />
+              </CrashBoundary>
             </PersistGate>
           </device.SafeAreaProvider>
         </Provider>

@@ -32,7 +32,11 @@ const startPreview = async apiUrl => {
     env: { ...process.env, NODE_ENV: 'development', SHILA_API_URL: apiUrl },
   };
 
-  execFileSync(process.execPath, [VITE_PATH, 'build', ...flags], options);
+  execFileSync(
+    process.execPath,
+    [VITE_PATH, 'build', ...flags, '--logLevel', 'error'],
+    options,
+  );
   const stopProcess = await startProcess({
     name: 'preview',
     command: process.execPath,

@@ -36,7 +36,6 @@ export const linking = {
         'listingIds',
       ),
       [ROUTES.SignIn]: 'sign-in',
-      [ROUTES.VerifyCode]: 'sign-in/code',
       [ROUTES.EnquiryForm]: 'enquiries/new',
       [ROUTES.EnquirySent]: 'enquiries/sent',
       [ROUTES.EnquiryDetail]: 'enquiries/:enquiryId',

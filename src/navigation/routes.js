@@ -18,7 +18,7 @@ export const ROUTES = {
   Shortlist: 'Shortlist',
   ShortlistComparison: 'ShortlistComparison', // {listingIds}
   SignIn: 'SignIn',
-  VerifyCode: 'VerifyCode',
+  VerifyCode: 'VerifyCode', // {phone, resendAfterSeconds}
   EnquiryForm: 'EnquiryForm', // {listingId?, firmId, quantity?, quantityUnit?, message?}
   EnquirySent: 'EnquirySent',
   EnquiryDetail: 'EnquiryDetail', // {enquiryId}

@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants';
 import { Footer } from './Footer';
+import { OfflineBanner } from './OfflineBanner';
 
 /** True for a screen above the tab bar, which takes the bottom inset itself. */
 export const TabBarContext = createContext(false);
@@ -46,6 +47,7 @@ export const Screen = ({
       {/* An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
+        {header && <OfflineBanner />}
         <View style={[styles.fill, !light && styles.canvas]}>
           {scrollable ? (
             <ScreenScrollView>{children}</ScreenScrollView>

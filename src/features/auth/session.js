@@ -1,4 +1,5 @@
-import { selectUser, signedIn, signedOut } from './authSlice';
+import { sendRequest } from '../../services/httpClient';
+import { selectToken, selectUser, signedIn, signedOut } from './authSlice';
 
 /**
  * Joins the persisted user with the keychain's token. Either may exist alone:
@@ -23,4 +24,11 @@ export const startSession = session => (dispatch, getState) => {
     dispatch(signedOut());
   }
   dispatch(signedIn(session));
+};
+
+/** Clears the device at once. Offline, the server's token is left to expire. */
+export const signOut = () => (dispatch, getState) => {
+  const token = selectToken(getState());
+  dispatch(signedOut());
+  return sendRequest({ method: 'POST', url: '/auth/sign-out' }, token);
 };

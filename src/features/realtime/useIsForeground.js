@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+const subscribe = listener => {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+};
+
+/** iOS's `inactive` state, as under a permission prompt, counts as foreground. */
+export const useIsForeground = () =>
+  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
