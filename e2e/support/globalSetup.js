@@ -5,10 +5,7 @@ const { startTestServer } = require('./testServer');
 /** Starts one dev server for the run, unless E2E_API_URL names a running one. */
 module.exports = async () => {
   if (!process.env.E2E_API_URL) {
-    globalThis.testServer = await startTestServer([
-      '--preview-generator',
-      'fixed',
-    ]);
+    globalThis.testServer = await startTestServer();
     process.env.E2E_API_URL = globalThis.testServer.apiUrl;
   }
   // Signing in here keeps parallel workers from voiding each other's codes.
