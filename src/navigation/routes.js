@@ -8,7 +8,7 @@ export const ROUTES = {
   Account: 'Account',
   CityPicker: 'CityPicker',
   Categories: 'Categories',
-  ProductList: 'ProductList', // {category?, firmId?}
+  ProductList: 'ProductList', // {category?, scope?, firmId?}
   ListingDetail: 'ListingDetail', // {listingId}
   ImageViewer: 'ImageViewer', // {urls, initialIndex}
   Search: 'Search',

@@ -4,4 +4,8 @@ export { default as city } from './city.json';
 export { default as common } from './common.json';
 export { default as enums } from './enums.json';
 export { default as errors } from './errors.json';
+export { default as firms } from './firms.json';
 export { default as home } from './home.json';
+export { default as listing } from './listing.json';
+export { default as products } from './products.json';
+export { default as services } from './services.json';

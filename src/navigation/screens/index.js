@@ -3,7 +3,6 @@ import { adminScreens } from './admin';
 import { browseScreens } from './browse';
 import { catalogueScreens } from './catalogue';
 import { enquiriesScreens } from './enquiries';
-import { firmsScreens } from './firms';
 import { searchScreens } from './search';
 import { sellerScreens } from './seller';
 import { visualizerScreens } from './visualizer';
@@ -18,7 +17,6 @@ export const screens = [
   ...browseScreens,
   ...catalogueScreens,
   ...enquiriesScreens,
-  ...firmsScreens,
   ...searchScreens,
   ...sellerScreens,
   ...visualizerScreens,

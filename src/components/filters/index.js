@@ -1,0 +1,4 @@
+export * from './FilterBar';
+export * from './ProductFilterSheet';
+export * from './ScopeSuggestions';
+export * from './SortChip';

@@ -1,0 +1,34 @@
+import { api, buildPagedQuery } from '../../store';
+
+export const browseApi = api.injectEndpoints({
+  endpoints: build => ({
+    getListingPages: buildPagedQuery(build, {
+      url: '/listings',
+      providesTags: ['listings'],
+    }),
+    getFirmPages: buildPagedQuery(build, {
+      url: '/firms',
+      providesTags: ['firms'],
+    }),
+    getListingDetail: build.query({
+      query: ({ id }) => ({ url: `/listings/${id}` }),
+      providesTags: ['listings'],
+    }),
+    getSimilarProducts: build.query({
+      query: ({ id }) => ({ url: `/listings/${id}/similar` }),
+      providesTags: ['listings'],
+    }),
+    getFirmProfile: build.query({
+      query: ({ id }) => ({ url: `/firms/${id}` }),
+      providesTags: ['firms'],
+    }),
+  }),
+});
+
+export const {
+  useGetListingDetailQuery,
+  useGetSimilarProductsQuery,
+  useGetFirmProfileQuery,
+  useGetListingPagesInfiniteQuery,
+  useGetFirmPagesInfiniteQuery,
+} = browseApi;

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import {
+  ErrorState,
+  getQueryState,
+  Header,
+  Screen,
+  usePullToRefresh,
+} from '../../components/common';
+import { sizes } from '../../constants';
+import { canEstimateCost } from '../../features/browse/costEstimate';
+import {
+  useGetListingDetailQuery,
+  useGetSimilarProductsQuery,
+} from '../../features/browse/browseApi';
+import { CostEstimate } from './CostEstimate';
+import { GalleryHeader } from './GalleryHeader';
+import { ListingBody } from './ListingBody';
+import { GALLERY_ASPECT_RATIO } from './ListingGallery';
+import { ListingSkeleton } from './ListingSkeleton';
+import { SimilarProducts } from './SimilarProducts';
+
+const LoadedListing = ({ listing, similarQuery, onRefresh }) => {
+  const { width } = useWindowDimensions();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+
+  const handleScroll = ({ nativeEvent }) =>
+    setIsHeaderSolid(
+      nativeEvent.contentOffset.y >
+        width / GALLERY_ASPECT_RATIO - 2 * sizes.header,
+    );
+
+  return (
+    <Screen
+      header={<GalleryHeader title={listing.title} isSolid={isHeaderSolid} />}
+    >
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+      >
+        <ListingBody listing={listing}>
+          {canEstimateCost(listing) && <CostEstimate listing={listing} />}
+        </ListingBody>
+        {listing.kind === 'product' && <SimilarProducts query={similarQuery} />}
+      </ScrollView>
+    </Screen>
+  );
+};
+
+/** Product Detail and Service Detail. */
+export const ListingDetailScreen = ({ route }) => {
+  const { listingId } = route.params;
+  const query = useGetListingDetailQuery(
+    { id: listingId },
+    { refetchOnMountOrArgChange: true },
+  );
+  const similarQuery = useGetSimilarProductsQuery({ id: listingId });
+  const state = getQueryState(query);
+
+  if (state === 'loading') {
+    return (
+      <Screen header={<GalleryHeader />}>
+        <ListingSkeleton />
+      </Screen>
+    );
+  }
+  if (state === 'failed') {
+    return (
+      <Screen header={<Header />} scrollable>
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </Screen>
+    );
+  }
+  return (
+    <LoadedListing
+      key={listingId}
+      listing={query.currentData}
+      similarQuery={similarQuery}
+      onRefresh={query.refetch}
+    />
+  );
+};
