@@ -32,6 +32,13 @@ CREATE TABLE firms (
     deleted_at timestamptz
 );
 
+CREATE INDEX firms_logo_key ON firms (logo_key) WHERE logo_key IS NOT NULL;
+CREATE INDEX firms_certificate_key ON firms (certificate_key) WHERE certificate_key IS NOT NULL;
+CREATE INDEX firms_directory ON firms (verified_at DESC, id DESC);
+CREATE INDEX firms_directory_by_city ON firms (city, verified_at DESC, id DESC);
+CREATE INDEX firms_verification_queue ON firms (submitted_at, id)
+WHERE review_status = 'pending_verification';
+
 -- One row per GSTIN in use. A suspended firm's row outlives the firm, so deletion does not free it.
 CREATE TABLE gstin_reservations (
     gstin text PRIMARY KEY,

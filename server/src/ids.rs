@@ -12,5 +12,13 @@ macro_rules! define_ids {
 }
 
 define_ids!(
-    BlockId, EnquiryId, FirmId, ListingId, PreviewId, ReportId, SessionId, UserId,
+    AuditEntryId,
+    BlockId,
+    EnquiryId,
+    FirmId,
+    ListingId,
+    PreviewId,
+    ReportId,
+    SessionId,
+    UserId,
 );

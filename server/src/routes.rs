@@ -5,6 +5,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure(config: &mut ServiceConfig) {
     crate::accounts::routes::configure(config);
     crate::auth::routes::configure(config);
+    crate::firms::routes::configure(config);
     crate::health::configure(config);
+    crate::moderation::configure(config);
     crate::realtime::bridge::configure(config);
 }

@@ -27,7 +27,14 @@ pub enum ErrorCode {
     CodeLocked,
     CodeSendLimit,
     SmsUnavailable,
+
     // Firms
+    FirmExists,
+    FirmNotVerified,
+    FirmRequired,
+    FirmSuspended,
+    GstinTaken,
+    SubmissionLimit,
 
     // Media
 
@@ -36,7 +43,9 @@ pub enum ErrorCode {
     // Enquiries
 
     // Moderation
-
+    AlreadyReviewed,
+    OwnFirmReview,
+    SubmissionChanged,
     // Previews
 }
 
@@ -69,6 +78,12 @@ impl ErrorCode {
             Self::SmsUnavailable => (Status::SERVICE_UNAVAILABLE, "We could not send the SMS. Try again in a moment."),
 
             // Firms
+            Self::FirmExists => (Status::CONFLICT, "You have already registered a firm."),
+            Self::FirmNotVerified => (Status::FORBIDDEN, "You can do this once your firm is verified."),
+            Self::FirmRequired => (Status::FORBIDDEN, "Register your firm first."),
+            Self::FirmSuspended => (Status::FORBIDDEN, "Your firm is suspended, so nothing can be changed."),
+            Self::GstinTaken => (Status::CONFLICT, "Another firm is registered with this GSTIN."),
+            Self::SubmissionLimit => (Status::CONFLICT, "You have submitted your firm too often today. Try again tomorrow."),
 
             // Media
 
@@ -77,6 +92,9 @@ impl ErrorCode {
             // Enquiries
 
             // Moderation
+            Self::AlreadyReviewed => (Status::CONFLICT, "This has already been dealt with."),
+            Self::OwnFirmReview => (Status::FORBIDDEN, "Another moderator must review your own firm."),
+            Self::SubmissionChanged => (Status::CONFLICT, "The seller has changed the name or GSTIN. Check them again."),
 
             // Previews
         }

@@ -8,4 +8,5 @@ mod stand_ins;
 mod support;
 
 mod auth;
+mod firms;
 mod requests;

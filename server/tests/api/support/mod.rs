@@ -1,6 +1,7 @@
 mod app;
 mod client;
 mod database;
+mod firms;
 mod socket;
 mod users;
 
@@ -8,6 +9,7 @@ use std::time::{Duration, Instant};
 
 pub use app::TestApp;
 pub use client::{ApiClient, ApiResponse};
+pub use firms::{Seller, build_firm_body, generate_gstin};
 pub use socket::TestSocket;
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
