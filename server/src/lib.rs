@@ -13,6 +13,7 @@ pub mod http;
 pub mod ids;
 pub mod jobs;
 mod keys;
+pub mod legal;
 pub mod listings;
 pub mod mail;
 pub mod media;

@@ -8,5 +8,6 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::firms::routes::configure(config);
     crate::health::configure(config);
     crate::moderation::configure(config);
+    crate::legal::routes::configure(config);
     crate::realtime::bridge::configure(config);
 }

@@ -3,6 +3,7 @@
 pub mod client_ip;
 pub mod fallback;
 pub mod logging;
+mod page;
 pub mod rate_limit;
 mod valid_json;
 
@@ -10,6 +11,7 @@ use actix_web::HttpRequest;
 use actix_web::web::Data;
 
 pub use client_ip::ClientIp;
+pub use page::render_page;
 pub use valid_json::ValidJson;
 
 use crate::state::AppState;
