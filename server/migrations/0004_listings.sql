@@ -69,6 +69,22 @@ CREATE TABLE listings (
     hidden_reason text,
     created_at timestamptz NOT NULL DEFAULT now(),
     updated_at timestamptz NOT NULL DEFAULT now(),
+    -- The remaining columns are derived, for browse and search. Triggers set the first two.
+    published_at timestamptz,
+    search_terms text[] COLLATE "C" NOT NULL DEFAULT '{}',
+    -- Each sort order is ascending (key, id). Prices are paise per sq ft; 1e15 puts the rest last.
+    newest_key bigint GENERATED ALWAYS AS (
+        -1e6 * extract(epoch FROM published_at - timestamptz 'epoch')
+    ) STORED,
+    price_asc_key bigint NOT NULL GENERATED ALWAYS AS (
+        coalesce(CASE WHEN price_unit = 'sqft' THEN 100 * price_min END, 1e15)
+    ) STORED,
+    price_desc_key bigint NOT NULL GENERATED ALWAYS AS (
+        coalesce(CASE WHEN price_unit = 'sqft' THEN -100 * price_min END, 1e15)
+    ) STORED,
+    max_sqft_paise bigint GENERATED ALWAYS AS (
+        CASE WHEN price_unit = 'sqft' THEN 100 * coalesce(price_max, price_min) END
+    ) STORED,
     CHECK (price_max IS NULL OR (price_min IS NOT NULL AND price_max >= price_min)),
     CHECK (price_min IS NULL OR price_unit IS NOT NULL),
     CHECK (status <> 'published' OR cardinality(image_keys) > 0)
@@ -78,7 +94,8 @@ CREATE INDEX listings_firm_id ON listings (firm_id, created_at DESC, id DESC);
 
 -- The listings that buyers can see. Every public query goes through it.
 CREATE VIEW visible_listings AS
-SELECT listings.*, visible_firms.name AS firm_name
+SELECT listings.*, visible_firms.name AS firm_name,
+       visible_firms.delivery_states AS firm_delivery_states
 FROM listings
 JOIN visible_firms ON visible_firms.id = listings.firm_id
 WHERE listings.status = 'published';

@@ -19,6 +19,8 @@ const PING_IDLE_THRESHOLD: Duration = Duration::from_secs(1);
 pub fn create_pool(config: &Config) -> anyhow::Result<PgPool> {
     let connect_options = parse_database_url(config.database_url.expose_secret())?.options([
         ("statement_timeout", STATEMENT_TIMEOUT),
+        // JIT compilation takes longer than any statement of the API runs.
+        ("jit", "off"),
         (
             "idle_in_transaction_session_timeout",
             IDLE_TRANSACTION_TIMEOUT,

@@ -83,6 +83,14 @@ impl PageParams {
 }
 
 impl<T> Page<T> {
+    /// Builds the only page of a list that is never split.
+    pub fn from_all_items(items: Vec<T>) -> Self {
+        Self {
+            items,
+            next_cursor: None,
+        }
+    }
+
     pub fn map<U>(self, convert: impl FnMut(T) -> U) -> Page<U> {
         Page {
             items: self.items.into_iter().map(convert).collect(),

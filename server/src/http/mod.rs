@@ -6,6 +6,7 @@ pub mod logging;
 mod page;
 pub mod rate_limit;
 mod valid_json;
+mod valid_query;
 
 use actix_web::HttpRequest;
 use actix_web::web::Data;
@@ -13,6 +14,7 @@ use actix_web::web::Data;
 pub use client_ip::ClientIp;
 pub use page::render_page;
 pub use valid_json::ValidJson;
+pub use valid_query::ValidQuery;
 
 use crate::state::AppState;
 
