@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xxs,
   },
-  flatItem: { marginTop: OVERHANG },
+  flatItem: { marginTop: OVERHANG, paddingTop: spacing.sm },
   circle: {
     width: RAISED_CIRCLE_SIZE,
     height: RAISED_CIRCLE_SIZE,
