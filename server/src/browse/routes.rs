@@ -50,7 +50,11 @@ async fn list_listings(
 }
 
 /// Returns up to ten listings of the same category, the closest first.
-#[utoipa::path(tag = "listings", responses((status = OK, body = Page<ListingCard>)))]
+#[utoipa::path(
+    tag = "listings",
+    params(("id" = ListingId, Path)),
+    responses((status = OK, body = Page<ListingCard>))
+)]
 #[get("/listings/{id}/similar")]
 async fn list_similar_listings(
     state: Data<AppState>,

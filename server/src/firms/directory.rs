@@ -19,7 +19,9 @@ const THUMBNAIL_COUNT: i64 = 3;
 #[into_params(parameter_in = Query)]
 pub struct DirectoryFilter {
     /// All of India when omitted.
+    #[param(inline)]
     city: Option<CityId>,
+    #[param(inline)]
     r#type: Option<FirmType>,
 }
 

@@ -46,7 +46,11 @@ async fn list_firms(
 }
 
 /// Returns a verified firm's public profile, with its contact numbers.
-#[utoipa::path(tag = "firms", responses((status = OK, body = FirmProfile)))]
+#[utoipa::path(
+    tag = "firms",
+    params(("id" = FirmId, Path)),
+    responses((status = OK, body = FirmProfile))
+)]
 #[get("/firms/{id}")]
 async fn get_firm(state: Data<AppState>, id: Path<FirmId>) -> ApiResult<Json<FirmProfile>> {
     let profile = directory::find_profile(&state.pool, *id).await?;
@@ -96,6 +100,7 @@ async fn create_firm(
 #[utoipa::path(
     tag = "myFirm",
     security(("bearer" = [])),
+    params(("id" = FirmId, Path)),
     request_body = FirmChanges,
     responses((status = OK, body = Firm))
 )]

@@ -83,6 +83,7 @@ async fn list_verifications(
 #[utoipa::path(
     tag = "verifications",
     security(("bearer" = [])),
+    params(("firmId" = FirmId, Path)),
     request_body = Approval,
     responses((status = OK, body = Firm))
 )]
@@ -119,6 +120,7 @@ async fn approve_firm(
 #[utoipa::path(
     tag = "verifications",
     security(("bearer" = [])),
+    params(("firmId" = FirmId, Path)),
     request_body = Rejection,
     responses((status = OK, body = Firm))
 )]
