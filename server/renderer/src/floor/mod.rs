@@ -1,0 +1,9 @@
+//! The floor mask: refinement of the model's prediction, and the user's corrections.
+
+mod refinement;
+mod regions;
+mod strokes;
+
+pub use refinement::{refine_prediction, upsample_mask};
+pub use regions::remove_small_regions;
+pub use strokes::{Stroke, StrokeMode, paint_strokes, spread_strokes};
