@@ -3,6 +3,7 @@ import {
   CachesDirectoryPath,
   exists,
   mkdir,
+  moveFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
@@ -39,8 +40,7 @@ const STATUSES_BY_ERROR_CODE = {
 // The picker may return HEIC data named ".jpg", so every photo is re-encoded.
 // That also applies the EXIF orientation and drops the location tags.
 const encodePhoto = async asset => {
-  await mkdir(PHOTO_DIRECTORY);
-  const { uri, name, size, width, height } =
+  const { path, name, size, width, height } =
     await ImageResizer.createResizedImage(
       asset.uri,
       MAX_PHOTO_EDGE_PIXELS,
@@ -48,11 +48,22 @@ const encodePhoto = async asset => {
       'JPEG',
       JPEG_QUALITY,
       0,
-      PHOTO_DIRECTORY,
+      null,
       false,
       { mode: 'contain', onlyScaleDown: true },
     );
-  return { uri, name, type: 'image/jpeg', sizeBytes: size, width, height };
+  // On iOS the resizer's own outputPath is forced under Documents, which is backed up.
+  const storedPath = `${PHOTO_DIRECTORY}/${name}`;
+  await mkdir(PHOTO_DIRECTORY);
+  await moveFile(path, storedPath);
+  return {
+    uri: `file://${storedPath}`,
+    name,
+    type: 'image/jpeg',
+    sizeBytes: size,
+    width,
+    height,
+  };
 };
 
 const describeVideo = asset => ({

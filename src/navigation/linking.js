@@ -8,7 +8,8 @@ const createListPath = (path, paramName) => ({
 
 /** Params that are absent from a path are read from the query string. */
 export const linking = {
-  prefixes: ['shila://'],
+  // The native projects name the one HTTPS host whose links reach the app.
+  prefixes: ['shila://', 'https://*'],
   config: {
     // Keeps the tabs under a linked screen, so that its back button has a destination.
     initialRouteName: ROUTES.Tabs,
@@ -25,9 +26,12 @@ export const linking = {
       [ROUTES.CityPicker]: 'city',
       [ROUTES.Categories]: 'categories',
       [ROUTES.ProductList]: 'listings',
-      [ROUTES.ListingDetail]: 'listings/:listingId',
+      [ROUTES.ListingDetail]: {
+        path: 'listings/:listingId',
+        alias: ['l/:listingId'],
+      },
       [ROUTES.Search]: 'search',
-      [ROUTES.FirmProfile]: 'firms/:firmId',
+      [ROUTES.FirmProfile]: { path: 'firms/:firmId', alias: ['f/:firmId'] },
       [ROUTES.ServiceDirectory]: 'services',
       [ROUTES.ServiceProviders]: 'services/:category',
       [ROUTES.Shortlist]: 'shortlist',

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#143F45</color>
+</resources>

@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // The SMS Retriever exists only on Android.
+    'react-native-otp-verify': { platforms: { ios: null } },
+  },
+};
