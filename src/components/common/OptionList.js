@@ -13,6 +13,7 @@ export const OptionList = ({
   multiple = false,
   onSelect,
   header,
+  footer,
 }) => {
   const { t } = useTranslation();
 
@@ -31,6 +32,7 @@ export const OptionList = ({
       )}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={
         <StateView
           icon="magnify"

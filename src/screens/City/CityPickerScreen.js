@@ -12,8 +12,9 @@ import {
   Screen,
   SearchInput,
   SectionHeader,
+  Text,
 } from '../../components/common';
-import { limits, spacing } from '../../constants';
+import { colors, limits, spacing } from '../../constants';
 import { getCityName, searchCityOptions } from '../../features/city/cities';
 import { cityChosen } from '../../features/city/citySlice';
 import { useCityId } from '../../features/city/useCityId';
@@ -93,6 +94,16 @@ export const CityPickerScreen = ({ navigation }) => {
         options={searchCityOptions(query)}
         query={query}
         selectedValues={[cityId]}
+        footer={
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            align="center"
+            style={styles.credit}
+          >
+            {t('city.credit')}
+          </Text>
+        }
         onSelect={handleSelect}
         header={
           query.trim() === '' ? (
@@ -107,5 +118,6 @@ export const CityPickerScreen = ({ navigation }) => {
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   section: { marginTop: spacing.sm, marginBottom: -spacing.sm },
+  credit: { paddingVertical: spacing.xl },
   hubs: { marginHorizontal: -spacing.gutter },
 });
