@@ -19,7 +19,6 @@ export const colors = {
   success: '#166534',
 
   backdrop: 'rgba(0, 0, 0, 0.5)',
-  statusBarScrim: 'rgba(0, 0, 0, 0.28)',
   imageOverlay: 'rgba(0, 0, 0, 0.68)',
   viewerBackground: '#000000',
   transparent: 'transparent',

@@ -3,6 +3,8 @@ import { colors } from '../../constants';
 import { formatPriceRange, formatPriceUnit } from '../../utils';
 import { Text } from './Text';
 
+const preventWrapping = text => text.replace(/ /g, '\u00A0');
+
 /** A bold price range followed by its unit and an optional `suffix` in small grey text. */
 export const PriceText = ({
   priceMin,
@@ -13,7 +15,10 @@ export const PriceText = ({
 }) => {
   const { t } = useTranslation();
   const range = formatPriceRange(priceMin, priceMax);
-  const details = [range && priceUnit && formatPriceUnit(priceUnit), suffix]
+  const details = [
+    range && priceUnit && preventWrapping(formatPriceUnit(priceUnit)),
+    suffix,
+  ]
     .filter(Boolean)
     .join(' ');
 

@@ -10,10 +10,7 @@ import { hasDevanagari } from '../../utils';
 
 const MAX_FONT_SCALE = 1.6;
 
-const ParentTextContext = createContext({
-  variant: 'body',
-  color: colors.text,
-});
+const ParentTextContext = createContext(null);
 
 /** Montserrat has no Devanagari glyphs, so the font follows `content`, not the app language. */
 export const getFontFamily = (content, weight) =>
@@ -32,8 +29,8 @@ export const Text = ({
   const parent = useContext(ParentTextContext);
   const resolved = useMemo(
     () => ({
-      variant: variant ?? parent.variant,
-      color: color ?? parent.color,
+      variant: variant ?? parent?.variant ?? 'body',
+      color: color ?? parent?.color ?? colors.text,
     }),
     [variant, color, parent],
   );
@@ -49,9 +46,12 @@ export const Text = ({
     color: resolved.color,
     fontFamily: getFontFamily(content, weight ?? defaultWeight),
     fontSize,
-    lineHeight: hasDevanagari(content)
-      ? Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO)
-      : lineHeight,
+    // On a phone, a nested line height would replace that of the whole line.
+    ...(!parent && {
+      lineHeight: hasDevanagari(content)
+        ? Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO)
+        : lineHeight,
+    }),
     textAlign: align,
   };
 

@@ -5,8 +5,9 @@ import { Avatar, DetailTable, Text, TextCard } from '../../components/common';
 import { colors, radii, sizes, spacing } from '../../constants';
 import { findCity, getCityName } from '../../features/city/cities';
 import { useCityId } from '../../features/city/useCityId';
-import { formatDate, joinDetails } from '../../utils';
+import { countCharacters, formatDate, joinDetails } from '../../utils';
 
+const MAX_LARGE_NAME_LENGTH = 40;
 const MAX_LISTED_STATES = 3;
 
 /** Lists a few states. A longer list is shortened to the buyer's state, or its first, and a count. */
@@ -44,7 +45,15 @@ export const FirmSummary = ({ firm }) => {
       <View style={styles.identity}>
         <Avatar name={firm.name} url={firm.logoUrl} size={sizes.thumbnail} />
         <View style={styles.text}>
-          <Text variant="heading" role="heading" color={colors.textOnPrimary}>
+          <Text
+            variant={
+              countCharacters(firm.name) > MAX_LARGE_NAME_LENGTH
+                ? 'label'
+                : 'heading'
+            }
+            role="heading"
+            color={colors.textOnPrimary}
+          >
             {firm.name}
           </Text>
           <Text variant="caption" color={colors.primaryTint}>

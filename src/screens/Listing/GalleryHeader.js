@@ -1,18 +1,43 @@
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { BackButton, FocusedStatusBar, Text } from '../../components/common';
 import { colors, sizes, spacing } from '../../constants';
+
+/** Keeps the white status bar legible over pale stone. */
+const StatusBarScrim = ({ height }) => {
+  const gradientId = useId();
+
+  return (
+    <View style={styles.scrim}>
+      <Svg width="100%" height={height} aria-hidden>
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.primaryDark} stopOpacity={0.5} />
+            <Stop offset="1" stopColor={colors.primaryDark} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+};
 
 /** Floats over the gallery, and becomes a teal bar with `title` when `isSolid`. `children` are floating IconButtons. */
 export const GalleryHeader = ({ title, isSolid, children }) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.header, isSolid && styles.solid]}>
+    <View
+      style={[
+        styles.header,
+        isSolid && styles.solid,
+        { paddingTop: insets.top },
+      ]}
+    >
       <FocusedStatusBar barStyle="light-content" />
-      <View
-        style={[!isSolid && styles.statusBarScrim, { height: insets.top }]}
-      />
+      {!isSolid && <StatusBarScrim height={2 * insets.top} />}
       <View style={styles.bar}>
         <BackButton variant="floating" />
         <View style={styles.title}>
@@ -42,7 +67,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   solid: { backgroundColor: colors.primary, pointerEvents: 'auto' },
-  statusBarScrim: { backgroundColor: colors.statusBarScrim },
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   bar: {
     height: sizes.header,
     flexDirection: 'row',

@@ -12,8 +12,15 @@ import { colors, spacing } from '../../constants';
 import { findCity, getCityName } from '../../features/city/cities';
 import { translateForCity } from '../../features/city/scope';
 import { useCityId } from '../../features/city/useCityId';
-import { formatQuantity, formatThickness, joinDetails } from '../../utils';
+import {
+  countCharacters,
+  formatQuantity,
+  formatThickness,
+  joinDetails,
+} from '../../utils';
 import { ListingGallery } from './ListingGallery';
+
+const MAX_LARGE_TITLE_LENGTH = 60;
 
 const getSpecificationRows = (listing, t) => {
   const translateValue = (enumName, value) =>
@@ -109,7 +116,15 @@ export const ListingBody = ({
       />
       <View style={styles.content}>
         <View style={styles.summary}>
-          <Text variant="title" role="heading" selectable>
+          <Text
+            variant={
+              countCharacters(listing.title) > MAX_LARGE_TITLE_LENGTH
+                ? 'subheading'
+                : 'title'
+            }
+            role="heading"
+            selectable
+          >
             {listing.title}
           </Text>
           <PriceText
