@@ -40,6 +40,64 @@ const STATE = {
 };
 const APP_RESTRICTIONS = [DEVELOPMENT_CODE, DEVICE_ADAPTERS, NATIVE_MODULES];
 
+// Node and Chromium have these, so tests and the preview would hide their absence.
+const MISSING_IN_HERMES = {
+  globals: [
+    'crypto',
+    'document',
+    'localStorage',
+    'structuredClone',
+    'TextDecoder',
+    'window',
+  ],
+  staticMembers: [
+    'AbortSignal.any',
+    'AbortSignal.timeout',
+    'Array.fromAsync',
+    'Intl.DisplayNames',
+    'Intl.DurationFormat',
+    'Intl.ListFormat',
+    'Intl.Locale',
+    'Intl.RelativeTimeFormat',
+    'Intl.Segmenter',
+    'Map.groupBy',
+    'Object.groupBy',
+    'Promise.withResolvers',
+    'URL.canParse',
+    'URL.parse',
+  ],
+  methods: [
+    'difference',
+    'formatRange',
+    'formatToParts',
+    'intersection',
+    'isSubsetOf',
+    'toSorted',
+    'union',
+  ],
+};
+const HERMES_MESSAGE = 'Hermes does not provide this on both platforms.';
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...MISSING_IN_HERMES.globals.map(name => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...MISSING_IN_HERMES.staticMembers.map(member => {
+      const [object, property] = member.split('.');
+      return { object, property, message: HERMES_MESSAGE };
+    }),
+    ...MISSING_IN_HERMES.methods.map(property => ({
+      property,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+};
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'eslint:recommended', 'prettier'],
@@ -58,6 +116,7 @@ module.exports = {
       excludedFiles: ['*.test.js'],
       rules: {
         ...restrictImports(...APP_RESTRICTIONS),
+        ...HERMES_RULES,
         'no-console': 'error',
         'no-restricted-syntax': [
           'error',

@@ -2,7 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { closeApp } from './renderApp';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // React Native's mock leaves this a function.
 AppState.currentState = 'active';

@@ -1,8 +1,7 @@
 import { normalizeDigits } from '../../utils/numbers';
 
 const COUNTRY_CODE = '+91';
-const SEPARATORS =
-  /[\s().\-\u2010-\u2015\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const SEPARATORS = /[^\p{L}\p{N}+]/gu;
 const FOREIGN_PREFIX = /^(?:\+|00)(?!91)[1-9]/;
 // The prefix is optional and the ten digits are not, so "9123456780" keeps its 91.
 const INDIAN_NUMBER = /^(?:(?:\+|00|0)?91)?0?([1-9]\d{9})$/;
@@ -20,7 +19,7 @@ const MOBILE_NUMBER = /^\+91[6-9]/;
  * @returns {PhoneResult}
  */
 export const parsePhoneNumber = input => {
-  const text = normalizeDigits(input).replace(SEPARATORS, '');
+  const text = normalizeDigits(input.normalize('NFKC')).replace(SEPARATORS, '');
   if (text === '') {
     return { error: 'required' };
   }
