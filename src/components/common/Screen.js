@@ -25,12 +25,14 @@ export const ScreenScrollView = ({ contentContainerStyle, ...props }) => (
 /**
  * Lays out `header`, content and a fixed `footer` inside the safe area and above the keyboard.
  * `scrollable` wraps the content in a ScreenScrollView; `light` makes the background white.
+ * `floatingHeader` is for a header drawn over the content: the offline banner moves to the bottom.
  */
 export const Screen = ({
   header,
   footer,
   scrollable = false,
   light = false,
+  floatingHeader = false,
   children,
 }) => {
   const insets = useSafeAreaInsets();
@@ -47,7 +49,7 @@ export const Screen = ({
       {/* An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
-        {header && <OfflineBanner />}
+        {header && !floatingHeader && <OfflineBanner />}
         <View style={[styles.fill, !light && styles.canvas]}>
           {scrollable ? (
             <ScreenScrollView>{children}</ScreenScrollView>
@@ -55,6 +57,7 @@ export const Screen = ({
             children
           )}
         </View>
+        {floatingHeader && <OfflineBanner />}
         {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>

@@ -10,8 +10,6 @@ import {
 import {
   EMPTY_FILTERS,
   hasStoneTypeFilter,
-  MAX_FILTER_PRICE,
-  MAX_FILTER_THICKNESS_MM,
 } from '../../features/browse/productFilters';
 import { SCOPES, translateForCity } from '../../features/city/scope';
 import { getEnumOptions } from '../../utils';
@@ -19,6 +17,9 @@ import { Button, ButtonRow } from '../common';
 import { ChipField, CityField, FormScrollView } from '../forms';
 import { BottomSheet } from '../modals';
 import { RangeField } from './RangeField';
+
+const MAX_FILTER_PRICE = 100000;
+const MAX_FILTER_THICKNESS_MM = 3000;
 
 /** Edits a copy of `initialValues`: the filters, `cityId` and `scope`. Mount it only while it is open. */
 export const ProductFilterSheet = ({

@@ -14,21 +14,11 @@ export const browseApi = api.injectEndpoints({
       query: ({ id }) => ({ url: `/listings/${id}` }),
       providesTags: ['listings'],
     }),
-    getSimilarProducts: build.query({
-      query: ({ id }) => ({ url: `/listings/${id}/similar` }),
-      providesTags: ['listings'],
-    }),
-    getFirmProfile: build.query({
-      query: ({ id }) => ({ url: `/firms/${id}` }),
-      providesTags: ['firms'],
-    }),
   }),
 });
 
 export const {
   useGetListingDetailQuery,
-  useGetSimilarProductsQuery,
-  useGetFirmProfileQuery,
   useGetListingPagesInfiniteQuery,
   useGetFirmPagesInfiniteQuery,
 } = browseApi;

@@ -10,9 +10,6 @@ import {
 
 export const SORTS = ['newest', 'price_asc', 'price_desc'];
 
-export const MAX_FILTER_PRICE = 100000;
-export const MAX_FILTER_THICKNESS_MM = 3000;
-
 const EMPTY_RANGE = { min: '', max: '' };
 
 /** The filter form's values. Range bounds are held as typed. */
@@ -41,11 +38,9 @@ const removeInapplicableFilters = filters =>
     ? filters
     : { ...filters, stoneType: null };
 
-const formatRangeParam = (range, upperLimit) => {
+const formatRangeParam = range => {
   const { min, max } = parseRange(range);
-  return min === null && max === null
-    ? undefined
-    : `${min ?? 0}-${max ?? upperLimit}`;
+  return min === null && max === null ? undefined : `${min ?? ''}-${max ?? ''}`;
 };
 
 /** Converts `filters` to query parameters of GET /listings. */
@@ -58,8 +53,8 @@ export const getFilterParams = filters => {
         applicableFilters[name] ?? undefined,
       ]),
     ),
-    thickness: formatRangeParam(filters.thickness, MAX_FILTER_THICKNESS_MM),
-    price: formatRangeParam(filters.price, MAX_FILTER_PRICE),
+    thickness: formatRangeParam(filters.thickness),
+    price: formatRangeParam(filters.price),
   };
 };
 

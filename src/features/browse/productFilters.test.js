@@ -2,7 +2,6 @@ import {
   EMPTY_FILTERS,
   getActiveFilters,
   getFilterParams,
-  MAX_FILTER_PRICE,
 } from './productFilters';
 
 test('sends no parameter for empty filters', () => {
@@ -11,8 +10,8 @@ test('sends no parameter for empty filters', () => {
 
 test.each([
   [{ min: '₹ ५०', max: '1,200' }, '50-1200', '₹50–1,200'],
-  [{ min: '', max: '85.5' }, '0-85.5', 'Up to ₹85.50'],
-  [{ min: '200', max: ' ' }, `200-${MAX_FILTER_PRICE}`, '₹200 and above'],
+  [{ min: '', max: '85.5' }, '-85.5', 'Up to ₹85.50'],
+  [{ min: '200', max: ' ' }, '200-', '₹200 and above'],
 ])(
   'sends the price range %j as %s and labels it %s',
   (price, expectedParam, expectedLabel) => {

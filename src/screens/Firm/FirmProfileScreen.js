@@ -12,12 +12,9 @@ import {
   StateView,
 } from '../../components/common';
 import { radii, sizes, spacing } from '../../constants';
-import {
-  useGetFirmProfileQuery,
-  useGetListingPagesInfiniteQuery,
-} from '../../features/browse/browseApi';
+import { useGetListingPagesInfiniteQuery } from '../../features/browse/browseApi';
 import { ROUTES } from '../../navigation/routes';
-import { getPagedItems } from '../../store';
+import { getPagedItems, useGetFirmQuery } from '../../store';
 import { FirmServices } from './FirmServices';
 import { FirmSummary } from './FirmSummary';
 
@@ -34,7 +31,7 @@ const FirmSkeleton = () => (
 export const FirmProfileScreen = ({ navigation, route }) => {
   const { firmId } = route.params;
   const { t } = useTranslation();
-  const firmQuery = useGetFirmProfileQuery(
+  const firmQuery = useGetFirmQuery(
     { id: firmId },
     { refetchOnMountOrArgChange: true },
   );

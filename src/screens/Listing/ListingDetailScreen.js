@@ -9,10 +9,8 @@ import {
 } from '../../components/common';
 import { sizes } from '../../constants';
 import { canEstimateCost } from '../../features/browse/costEstimate';
-import {
-  useGetListingDetailQuery,
-  useGetSimilarProductsQuery,
-} from '../../features/browse/browseApi';
+import { useGetListingDetailQuery } from '../../features/browse/browseApi';
+import { useListSimilarListingsQuery } from '../../store';
 import { CostEstimate } from './CostEstimate';
 import { GalleryHeader } from './GalleryHeader';
 import { ListingBody } from './ListingBody';
@@ -33,6 +31,7 @@ const LoadedListing = ({ listing, similarQuery, onRefresh }) => {
 
   return (
     <Screen
+      floatingHeader
       header={<GalleryHeader title={listing.title} isSolid={isHeaderSolid} />}
     >
       <ScrollView
@@ -57,12 +56,12 @@ export const ListingDetailScreen = ({ route }) => {
     { id: listingId },
     { refetchOnMountOrArgChange: true },
   );
-  const similarQuery = useGetSimilarProductsQuery({ id: listingId });
+  const similarQuery = useListSimilarListingsQuery({ id: listingId });
   const state = getQueryState(query);
 
   if (state === 'loading') {
     return (
-      <Screen header={<GalleryHeader />}>
+      <Screen floatingHeader header={<GalleryHeader />}>
         <ListingSkeleton />
       </Screen>
     );
