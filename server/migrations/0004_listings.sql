@@ -67,6 +67,8 @@ CREATE TABLE listings (
     video_keys text[] NOT NULL DEFAULT '{}',
     status listing_status NOT NULL DEFAULT 'draft',
     hidden_reason text,
+    -- The last bulk price change applied, so that its retry is not applied twice.
+    price_change_id uuid,
     created_at timestamptz NOT NULL DEFAULT now(),
     updated_at timestamptz NOT NULL DEFAULT now(),
     -- The remaining columns are derived, for browse and search. Triggers set the first two.
@@ -91,6 +93,9 @@ CREATE TABLE listings (
 );
 
 CREATE INDEX listings_firm_id ON listings (firm_id, created_at DESC, id DESC);
+-- Finds the listings that show a file, for every public media request.
+CREATE INDEX listings_media_keys ON listings USING gin ((image_keys || video_keys))
+WITH (fastupdate = off);
 
 -- The listings that buyers can see. Every public query goes through it.
 CREATE VIEW visible_listings AS

@@ -73,6 +73,11 @@ fn register_jobs(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
     Ok(options
         .define_job::<crate::auth::cleanup::DeleteExpiredRows>()
         .define_job::<crate::mail::SendModeratorMail>()
+        .define_job::<crate::media::cleanup::DeleteObjects>()
+        .define_job::<crate::media::cleanup::DeleteUnusedFiles>()
+        .with_cron(Cron::hourly_at::<crate::media::cleanup::DeleteUnusedFiles>(
+            40,
+        )?)
         .with_cron(Cron::hourly_at::<crate::auth::cleanup::DeleteExpiredRows>(
             10,
         )?))

@@ -10,5 +10,8 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::health::configure(config);
     crate::moderation::configure(config);
     crate::legal::routes::configure(config);
+    crate::listings::catalogue::routes::configure(config);
+    crate::listings::routes::configure(config);
+    crate::media::routes::configure(config);
     crate::realtime::bridge::configure(config);
 }

@@ -37,8 +37,24 @@ pub enum ErrorCode {
     SubmissionLimit,
 
     // Media
+    FormatUnsupported,
+    ImageTooLarge,
+    ImageDimensionsTooLarge,
+    ImageCorrupt,
+    RoomPhotoTooSmall,
+    VideoNotAllowed,
+    VideoTooLarge,
+    VideoTooLong,
+    VideoCorrupt,
+    VideoTrackMissing,
+    VideoFragmented,
+    UploadLimit,
 
     // Listings
+    ListingHidden,
+    ListingIdTaken,
+    ListingLimit,
+    BulkActionRefused,
 
     // Enquiries
 
@@ -86,8 +102,24 @@ impl ErrorCode {
             Self::SubmissionLimit => (Status::CONFLICT, "You have submitted your firm too often today. Try again tomorrow."),
 
             // Media
+            Self::FormatUnsupported => (Status::UNPROCESSABLE_ENTITY, "This file is not a JPEG or PNG photo, or an MP4 video."),
+            Self::ImageTooLarge => (Status::PAYLOAD_TOO_LARGE, "This photo is larger than 10 MB."),
+            Self::ImageDimensionsTooLarge => (Status::UNPROCESSABLE_ENTITY, "This photo's dimensions are too large. Use one of at most 52 megapixels."),
+            Self::ImageCorrupt => (Status::UNPROCESSABLE_ENTITY, "This photo is damaged or incomplete."),
+            Self::RoomPhotoTooSmall => (Status::UNPROCESSABLE_ENTITY, "This room photo is too small. It needs at least 512 pixels on its shorter side."),
+            Self::VideoNotAllowed => (Status::UNPROCESSABLE_ENTITY, "This is a video. Choose a JPEG or PNG photo."),
+            Self::VideoTooLarge => (Status::PAYLOAD_TOO_LARGE, "This video is larger than 100 MB."),
+            Self::VideoTooLong => (Status::UNPROCESSABLE_ENTITY, "This video is longer than 60 seconds."),
+            Self::VideoCorrupt => (Status::UNPROCESSABLE_ENTITY, "This video is damaged or incomplete."),
+            Self::VideoTrackMissing => (Status::UNPROCESSABLE_ENTITY, "This MP4 file has no picture."),
+            Self::VideoFragmented => (Status::UNPROCESSABLE_ENTITY, "This is a fragmented (streaming) MP4. Use a video from the phone's camera."),
+            Self::UploadLimit => (Status::CONFLICT, "You have reached today's upload limit. Try again tomorrow."),
 
             // Listings
+            Self::ListingHidden => (Status::FORBIDDEN, "Only a moderator can hide a listing or show a hidden one again."),
+            Self::ListingIdTaken => (Status::CONFLICT, "This listing id is already in use."),
+            Self::ListingLimit => (Status::CONFLICT, "A catalogue holds at most 2,000 listings. Delete some to add more."),
+            Self::BulkActionRefused => (Status::UNPROCESSABLE_ENTITY, "Nothing was changed, because some of the selected listings do not allow this."),
 
             // Enquiries
 

@@ -19,6 +19,8 @@ pub type ApiResult<T> = Result<T, ApiError>;
 #[derive(Debug)]
 pub struct ApiError {
     pub code: ErrorCode,
+    /// Replaces the code's own message.
+    message: Option<Box<str>>,
     fields: BTreeMap<String, String>,
     detail: Option<String>,
     retry_after_seconds: Option<u64>,
@@ -47,6 +49,11 @@ impl ApiError {
 
     pub fn with_field(mut self, field_name: &str, field_code: &str) -> Self {
         self.fields.insert(field_name.into(), field_code.into());
+        self
+    }
+
+    pub fn with_message(mut self, message: String) -> Self {
+        self.message = Some(message.into());
         self
     }
 
@@ -96,7 +103,7 @@ impl ResponseError for ApiError {
         }
         response.json(ErrorBody {
             code: self.code,
-            message: message.into(),
+            message: self.message.as_deref().unwrap_or(message).into(),
             fields: self.fields.clone(),
             detail: self.detail.clone(),
         })
@@ -107,6 +114,7 @@ impl From<ErrorCode> for ApiError {
     fn from(code: ErrorCode) -> Self {
         Self {
             code,
+            message: None,
             fields: BTreeMap::new(),
             detail: None,
             retry_after_seconds: None,
@@ -117,6 +125,12 @@ impl From<ErrorCode> for ApiError {
 
 impl From<anyhow::Error> for ApiError {
     fn from(error: anyhow::Error) -> Self {
+        Self::from(ErrorCode::InternalError).with_source(error)
+    }
+}
+
+impl From<std::io::Error> for ApiError {
+    fn from(error: std::io::Error) -> Self {
         Self::from(ErrorCode::InternalError).with_source(error)
     }
 }

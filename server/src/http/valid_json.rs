@@ -30,10 +30,16 @@ impl<T: DeserializeOwned + Validate> FromRequest for ValidJson<T> {
         Box::pin(async move {
             let mut value = json_body.await.map_err(convert_payload_error)?;
             normalize_strings(&mut value);
-            let body: T = serde_path_to_error::deserialize(value).map_err(convert_type_error)?;
-            body.validate()?;
-            Ok(Self(body))
+            Self::from_value(value)
         })
+    }
+}
+
+impl<T: DeserializeOwned + Validate> ValidJson<T> {
+    pub fn from_value(value: Value) -> Result<Self, ApiError> {
+        let body: T = serde_path_to_error::deserialize(value).map_err(convert_type_error)?;
+        body.validate()?;
+        Ok(Self(body))
     }
 }
 

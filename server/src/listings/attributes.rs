@@ -11,10 +11,13 @@ pub enum ListingKind {
     Service,
 }
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
+#[derive(
+    Debug, Default, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema,
+)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "listing_status", rename_all = "snake_case")]
 pub enum ListingStatus {
+    #[default]
     Draft,
     Published,
     Hidden,

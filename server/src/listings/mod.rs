@@ -1,3 +1,10 @@
-//! Product and service listings.
+//! Product and service listings: their detail, and their owner's writes.
 
 pub mod attributes;
+pub mod catalogue;
+mod content;
+mod detail;
+pub mod model;
+pub mod queries;
+pub mod routes;
+mod rules;

@@ -1,4 +1,15 @@
 //! Uploaded images and videos.
 
+pub mod attachment;
+pub mod cleanup;
+mod download;
+pub mod files;
+mod format;
+pub mod images;
 pub mod model;
+mod mp4;
+mod multipart;
+mod queries;
+pub mod routes;
+mod upload;
 pub mod urls;

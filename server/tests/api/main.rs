@@ -10,4 +10,5 @@ mod support;
 mod auth;
 mod firms;
 mod legal;
+mod listings;
 mod requests;

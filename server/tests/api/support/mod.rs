@@ -2,6 +2,8 @@ mod app;
 mod client;
 mod database;
 mod firms;
+pub mod listings;
+pub mod media;
 mod socket;
 mod users;
 
