@@ -5,7 +5,7 @@ pub mod model;
 pub mod queries;
 mod range;
 pub mod routes;
-mod scope;
+pub mod scope;
 
 pub use model::ListingCard;
 pub use queries::get_listing_cards;

@@ -7,6 +7,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::model::FirmType;
+use crate::browse::scope::{Scope, find_nearby_city_ids};
 use crate::cities::CityId;
 use crate::error::ApiResult;
 use crate::ids::FirmId;
@@ -21,6 +22,10 @@ pub struct DirectoryFilter {
     /// All of India when omitted.
     #[param(inline)]
     city: Option<CityId>,
+    /// Widens `city`, and has no effect without it.
+    #[serde(default)]
+    #[param(inline)]
+    scope: Scope,
     #[param(inline)]
     r#type: Option<FirmType>,
 }
@@ -61,19 +66,28 @@ pub async fn list_directory(
     page_params: &PageParams,
 ) -> ApiResult<Page<FirmCard>> {
     let cursor = page_params.decode_cursor::<TimeCursor>()?;
+    let city = filter.city.as_ref().map(CityId::get_city);
+    let city_ids = city.map(|city| match filter.scope {
+        Scope::Nearby => find_nearby_city_ids(city),
+        Scope::City | Scope::DeliveryState => vec![city.id.clone()],
+    });
+    let delivery_state = city
+        .filter(|_| filter.scope == Scope::DeliveryState)
+        .map(|city| city.state_code.as_str());
     let sort_keys = sqlx::query_as!(
         TimeCursor,
         r#"SELECT verified_at AS "time!", id AS "id!" FROM visible_firms
-           WHERE ($1::text IS NULL OR city = $1)
+           WHERE ($1::text[] IS NULL OR city = ANY($1) OR $6 = ANY(delivery_states))
              AND ($2::firm_type IS NULL OR type = $2)
              AND ($3::timestamptz IS NULL OR (verified_at, id) < ($3, $4))
            ORDER BY verified_at DESC, id DESC
            LIMIT $5"#,
-        filter.city.as_deref(),
+        city_ids.as_deref(),
         filter.r#type as _,
         cursor.map(|cursor| cursor.time),
         cursor.map(|cursor| cursor.id),
         page_params.get_row_limit(),
+        delivery_state,
     )
     .fetch_all(pool)
     .await?;
