@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { testApi } from '.';
+import { navigate, testApi } from '.';
 
 /** Waits for an enabled button named `name` and presses it. */
 export const pressButton = async name =>
@@ -19,3 +19,13 @@ export const enterCode = code =>
 /** Completes the sign-in screens, which must be open or opening. */
 export const signInThroughApp = async phone =>
   enterCode(await requestCode(phone));
+
+/** Chooses the first city that matches `query` in the city picker. */
+export const chooseCity = async query => {
+  await navigate('CityPicker');
+  await userEvent.paste(
+    await screen.findByLabelText('Search for a city or town'),
+    query,
+  );
+  await userEvent.press(screen.getAllByRole('radio')[0]);
+};
