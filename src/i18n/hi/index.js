@@ -7,5 +7,6 @@ export { default as errors } from './errors.json';
 export { default as firms } from './firms.json';
 export { default as home } from './home.json';
 export { default as listing } from './listing.json';
+export { default as media } from './media.json';
 export { default as products } from './products.json';
 export { default as services } from './services.json';

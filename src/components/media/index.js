@@ -1,0 +1,2 @@
+export * from './MediaField';
+export * from './MediaSourceButtons';
