@@ -3,6 +3,7 @@
 pub mod accounts;
 mod application;
 pub mod auth;
+pub mod blocks;
 pub mod browse;
 pub mod cities;
 pub mod config;

@@ -6,6 +6,7 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::accounts::routes::configure(config);
     crate::auth::routes::configure(config);
     crate::firms::routes::configure(config);
+    crate::blocks::routes::configure(config);
     crate::browse::routes::configure(config);
     crate::health::configure(config);
     crate::moderation::configure(config);

@@ -59,8 +59,11 @@ pub enum ErrorCode {
     // Enquiries
 
     // Moderation
+    AlreadyReported,
     AlreadyReviewed,
+    OwnFirm,
     OwnFirmReview,
+    ReportLimit,
     SubmissionChanged,
     // Previews
 }
@@ -124,8 +127,11 @@ impl ErrorCode {
             // Enquiries
 
             // Moderation
+            Self::AlreadyReported => (Status::CONFLICT, "You have already reported this. Our team is reviewing it."),
             Self::AlreadyReviewed => (Status::CONFLICT, "This has already been dealt with."),
+            Self::OwnFirm => (Status::FORBIDDEN, "This is your own firm."),
             Self::OwnFirmReview => (Status::FORBIDDEN, "Another moderator must review your own firm."),
+            Self::ReportLimit => (Status::CONFLICT, "You have sent many reports today. Try again tomorrow."),
             Self::SubmissionChanged => (Status::CONFLICT, "The seller has changed the name or GSTIN. Check them again."),
 
             // Previews

@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 
 use crate::ids::{FirmId, UserId};
 use crate::keys::Keys;
-use crate::media::urls::build_public_url;
+use crate::media::urls::build_signed_url;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -119,9 +119,9 @@ pub struct Firm {
 }
 
 impl Firm {
-    pub fn new(record: FirmRecord, _keys: &Keys) -> Self {
+    pub fn new(record: FirmRecord, keys: &Keys) -> Self {
         // The logo is public only while the firm is visible, so its URL is signed too.
-        let sign_url = |key: &String| build_public_url(key);
+        let sign_url = |key: &String| build_signed_url(keys, key);
         Self {
             status: record.get_status(),
             is_approved: record.is_approved(),

@@ -12,8 +12,9 @@ use super::reservations::sync_reservations;
 use super::submission::{announce_submission, update_review_status};
 use crate::auth::CurrentUser;
 use crate::error::{ApiResult, ErrorCode};
-use crate::http::ValidJson;
+use crate::http::{ValidJson, ValidQuery};
 use crate::ids::FirmId;
+use crate::media::attachment::attach_images;
 use crate::media::model::MediaPurpose;
 use crate::pagination::{Page, PageParams};
 use crate::realtime::{Event, publish_event};
@@ -37,7 +38,7 @@ pub fn configure(config: &mut ServiceConfig) {
 #[get("/firms")]
 async fn list_firms(
     state: Data<AppState>,
-    filter: Query<DirectoryFilter>,
+    ValidQuery(filter): ValidQuery<DirectoryFilter>,
     page_params: Query<PageParams>,
 ) -> ApiResult<Json<Page<FirmCard>>> {
     Ok(Json(
@@ -136,24 +137,22 @@ async fn update_firm(
 
 async fn check_images(connection: &mut PgConnection, firm: &FirmRecord) -> ApiResult<()> {
     let images = [
-        ("logoKey", &firm.logo_key, MediaPurpose::Logo),
+        (MediaPurpose::Logo, "logoKey", &firm.logo_key),
         (
+            MediaPurpose::Certificate,
             "certificateKey",
             &firm.certificate_key,
-            MediaPurpose::Certificate,
         ),
     ];
-    for (field_name, key, purpose) in images {
-        let Some(key) = key else { continue };
-        sqlx::query!(
-            "SELECT key FROM media WHERE key = $1 AND owner_id = $2 AND purpose = $3",
-            key,
-            firm.owner_id.0,
-            purpose as _
+    for (purpose, field_name, key) in images {
+        attach_images(
+            &mut *connection,
+            firm.owner_id,
+            purpose,
+            field_name,
+            key.as_slice(),
         )
-        .fetch_optional(&mut *connection)
-        .await?
-        .ok_or_else(|| crate::error::ApiError::invalid_field(field_name, "invalid"))?;
+        .await?;
     }
     Ok(())
 }

@@ -10,7 +10,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use validator::Validate;
 
 use super::access::lock_reviewed_firm;
-use super::audit_log::{ModerationAction, NewAuditEntry, record_action};
+use super::audit_log::model::{ModerationAction, NewAuditEntry};
+use super::audit_log::queries::record_action;
 use crate::auth::Moderator;
 use crate::error::{ApiResult, ErrorCode};
 use crate::firms::gstin::Gstin;

@@ -8,7 +8,9 @@ mod stand_ins;
 mod support;
 
 mod auth;
+mod blocks;
 mod firms;
 mod legal;
 mod listings;
+mod moderation;
 mod requests;

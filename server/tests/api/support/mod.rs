@@ -4,6 +4,7 @@ mod database;
 mod firms;
 pub mod listings;
 pub mod media;
+mod moderation;
 mod socket;
 mod users;
 
