@@ -33,7 +33,7 @@ pub struct Target {
     pub image_keys: Vec<String>,
 }
 
-#[derive(Deserialize)]
+#[derive(Debug, Deserialize)]
 struct SpecificationRow {
     key: String,
     value: String,
