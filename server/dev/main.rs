@@ -2,6 +2,7 @@
 
 mod config;
 mod routes;
+mod seed;
 mod stand_ins;
 
 use std::path::PathBuf;
@@ -69,6 +70,9 @@ async fn serve_api(arguments: Arguments) -> anyhow::Result<()> {
     };
     let config = config::create_dev_config(&arguments.database_url, read_variables("")?)?;
     let state = Data::new(AppState::new(config, dependencies)?);
+    seed::seed_if_empty(&state)
+        .await
+        .context("cannot seed the database")?;
 
     let application = Application::build(state, move |service_config| {
         service_config
