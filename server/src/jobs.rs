@@ -71,6 +71,7 @@ pub async fn create_worker(
 
 fn register_jobs(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
     Ok(options
+        .define_job::<crate::accounts::deletion::PurgeAccount>()
         .define_job::<crate::auth::cleanup::DeleteExpiredRows>()
         .define_job::<crate::mail::SendModeratorMail>()
         .define_job::<crate::media::cleanup::DeleteObjects>()

@@ -1,7 +1,7 @@
 //! The rules of one-time codes: sends, expiry and attempts.
 
 use chrono::{DateTime, TimeDelta, Utc};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgTransaction};
 
 use super::queries;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -50,12 +50,22 @@ pub async fn issue_code(
         .max(RESEND_DELAY_SECONDS))
 }
 
-/// Spends one attempt on the newest code of `phone`. Returns the code's id if `typed_code` matches.
-pub async fn check_code(
+/// Checks `typed_code` and returns a transaction whose commit uses the code up.
+pub async fn redeem_code(
     state: &AppState,
     phone: &MobileNumber,
     typed_code: &str,
-) -> ApiResult<i64> {
+) -> ApiResult<PgTransaction<'static>> {
+    let code_id = check_code(state, phone, typed_code).await?;
+    let mut transaction = state.pool.begin().await?;
+    if !queries::mark_code_used(&mut transaction, code_id).await? {
+        return Err(ErrorCode::CodeExpired.into());
+    }
+    Ok(transaction)
+}
+
+/// Spends one attempt on the newest code of `phone`. Returns the code's id if `typed_code` matches.
+async fn check_code(state: &AppState, phone: &MobileNumber, typed_code: &str) -> ApiResult<i64> {
     let stored_code =
         queries::find_newest_code(&state.pool, &state.keys.compute_phone_digest(phone))
             .await?

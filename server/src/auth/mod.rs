@@ -2,7 +2,7 @@
 
 pub mod cleanup;
 pub mod code_hasher;
-mod codes;
+pub(crate) mod codes;
 mod extractors;
 mod model;
 mod queries;

@@ -6,7 +6,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use super::model::{SendCodeRequest, SentCode, Session, VerifyCodeRequest};
 use super::token::TOKEN_LIFETIME;
 use super::{CurrentUser, codes, queries};
-use crate::error::{ApiResult, ErrorCode};
+use crate::error::ApiResult;
 use crate::http::{ClientIp, ValidJson};
 use crate::phone::MobileNumber;
 use crate::state::AppState;
@@ -43,12 +43,8 @@ async fn verify_code(
     ValidJson(body): ValidJson<VerifyCodeRequest>,
 ) -> ApiResult<Json<Session>> {
     let phone = MobileNumber::try_from(body.phone)?;
-    let code_id = codes::check_code(&state, &phone, &body.code).await?;
 
-    let mut transaction = state.pool.begin().await?;
-    if !queries::mark_code_used(&mut transaction, code_id).await? {
-        return Err(ErrorCode::CodeExpired.into());
-    }
+    let mut transaction = codes::redeem_code(&state, &phone, &body.code).await?;
     let user_id = accounts::queries::find_or_create_user(&mut *transaction, &phone).await?;
     let expires_at = Utc::now() + TOKEN_LIFETIME;
     let session_id = queries::insert_session(&mut transaction, user_id, expires_at).await?;

@@ -15,7 +15,7 @@ use super::ClientIp;
 use crate::config::Config;
 use crate::error::{ApiError, ErrorCode};
 
-const SIGN_IN_PATHS: &[&str] = &["/auth/send-code", "/auth/verify"];
+const SIGN_IN_PATHS: &[&str] = &["/auth/send-code", "/auth/verify", "/delete-account"];
 /// The responses that contain a firm's phone numbers.
 const DETAIL_PATHS: &[&str] = &["/listings/{id}", "/firms/{id}"];
 const PRUNE_INTERVAL: Duration = Duration::from_secs(60);
