@@ -52,6 +52,7 @@ export const linking = {
       [ROUTES.AdminReports]: 'admin/reports',
       [ROUTES.AdminAuditLog]: 'admin/audit-log',
       [ROUTES.BlockedList]: 'account/blocked',
+      [ROUTES.LegalDocument]: 'account/legal/:documentName',
       [ROUTES.DeleteAccount]: 'account/delete',
       [ROUTES.NewPreview]: 'previews/new',
       [ROUTES.MyPreviews]: 'previews',

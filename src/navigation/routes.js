@@ -31,6 +31,7 @@ export const ROUTES = {
   AdminReports: 'AdminReports',
   AdminAuditLog: 'AdminAuditLog',
   BlockedList: 'BlockedList',
+  LegalDocument: 'LegalDocument', // {documentName}
   DeleteAccount: 'DeleteAccount',
   NewPreview: 'NewPreview', // {listingId?}
   Preview: 'Preview', // {previewId}

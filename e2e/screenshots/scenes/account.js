@@ -45,6 +45,29 @@ module.exports = [
     steps: ({ page, t }) =>
       page.getByRole('button', { name: t('account.signOut') }).click(),
   },
+  {
+    name: 'privacy',
+    route: ['LegalDocument', { documentName: 'privacy' }],
+    states: ['loaded', 'loading', 'error', 'uncached', 'long'],
+  },
+  {
+    name: 'delete',
+    login: 'seller',
+    route: ['DeleteAccount'],
+    states: ['loaded', 'offline', 'long'],
+  },
+  {
+    name: 'deleted',
+    login: api => api.createUser(),
+    route: ['DeleteAccount'],
+    steps: async ({ page, t }) => {
+      await page
+        .getByLabel(t('account.deletion.action'), { exact: true })
+        .click();
+      await page.getByLabel(t('account.deletion.confirm')).click();
+      await page.getByText(t('account.deletion.doneTitle')).waitFor();
+    },
+  },
   { name: 'sign-in', route: ['SignIn'], states: ['loaded', 'offline', 'long'] },
   {
     name: 'code',

@@ -1,10 +1,14 @@
 import { AccountScreen } from '../../screens/Account/AccountScreen';
+import { DeleteAccountScreen } from '../../screens/Account/DeleteAccountScreen';
+import { LegalDocumentScreen } from '../../screens/Account/LegalDocumentScreen';
 import { SignInScreen } from '../../screens/Auth/SignInScreen';
 import { VerifyCodeScreen } from '../../screens/Auth/VerifyCodeScreen';
 import { ROUTES } from '../routes';
 
 export const accountScreens = [
   { name: ROUTES.Account, component: AccountScreen },
+  { name: ROUTES.DeleteAccount, component: DeleteAccountScreen },
+  { name: ROUTES.LegalDocument, component: LegalDocumentScreen },
   { name: ROUTES.SignIn, component: SignInScreen },
   { name: ROUTES.VerifyCode, component: VerifyCodeScreen },
 ];

@@ -6,10 +6,17 @@ import { ConfirmationDialog } from '../../components/modals';
 import { signOut } from '../../features/auth/session';
 import { useCurrentUser } from '../../features/auth/useCurrentUser';
 import { useRequireSignIn } from '../../features/auth/useRequireSignIn';
+import { ROUTES } from '../../navigation/routes';
 import { ACCOUNT_LINKS } from './accountLinks';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
 import { SignInCard } from './SignInCard';
+
+const LEGAL_DOCUMENTS = [
+  { documentName: 'grievance', icon: 'lifebuoy' },
+  { documentName: 'terms', icon: 'file-document-outline' },
+  { documentName: 'privacy', icon: 'shield-lock-outline' },
+];
 
 const LinkGroup = ({ links, onOpen }) => {
   const { t } = useTranslation();
@@ -59,6 +66,16 @@ export const AccountScreen = ({ navigation }) => {
       ))}
       <ListGroup>
         <LanguageRow />
+        {LEGAL_DOCUMENTS.map(({ documentName, icon }) => (
+          <ListRow
+            key={documentName}
+            title={t(`account.legal.${documentName}`)}
+            icon={icon}
+            onPress={() =>
+              navigation.navigate(ROUTES.LegalDocument, { documentName })
+            }
+          />
+        ))}
       </ListGroup>
       {user && (
         <ListGroup>
@@ -67,6 +84,12 @@ export const AccountScreen = ({ navigation }) => {
             icon="logout"
             showChevron={false}
             onPress={() => setIsConfirmingSignOut(true)}
+          />
+          <ListRow
+            title={t('account.deletion.title')}
+            icon="delete-outline"
+            destructive
+            onPress={() => navigation.navigate(ROUTES.DeleteAccount)}
           />
         </ListGroup>
       )}

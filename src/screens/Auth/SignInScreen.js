@@ -19,6 +19,7 @@ import { ROUTES } from '../../navigation/routes';
 import { useSendCodeMutation } from '../../store';
 import { getFieldErrorMessage } from '../../utils';
 import { AuthLayout } from './AuthLayout';
+import { LegalLinks } from './LegalLinks';
 
 const PHONE_RULES = {
   validate: text => {
@@ -89,6 +90,7 @@ export const SignInScreen = ({ navigation }) => {
         onPress={submit}
       />
       <OfflineHint />
+      <LegalLinks />
     </AuthLayout>
   );
 };
