@@ -37,6 +37,7 @@ const buildBundle = (platform, bundlePath) =>
       '--entry-file=index.js',
       '--dev=false',
       '--minify=false',
+      `--assets-dest=${bundlePath}.assets`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
