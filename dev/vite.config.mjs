@@ -32,9 +32,9 @@ const jsxInJsPlugin = {
 
 // Proxying everything but the preview's own files spares the API a CORS policy.
 const proxy = {
+  '/socket.io/': { target: apiUrl, ws: true },
   '^/(?!@|assets/|device/|preview/|logins\\.json)': {
     target: apiUrl,
-    ws: true,
     bypass: request =>
       request.headers.accept?.includes('text/html') ? '/index.html' : undefined,
   },
