@@ -2,7 +2,7 @@ use std::net::{SocketAddr, TcpListener};
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
-use actix_web::middleware::DefaultHeaders;
+use actix_web::middleware::{Compress, DefaultHeaders, from_fn};
 use actix_web::web::{self, Data};
 use actix_web::{App, HttpServer};
 use anyhow::Context;
@@ -36,6 +36,7 @@ impl Application {
     ) -> anyhow::Result<Self> {
         let settings = &state.config.server;
         let requested_address = SocketAddr::new(settings.api_host, settings.api_port);
+        let worker_count = settings.api_workers.get();
         let listener = TcpListener::bind(requested_address)
             .with_context(|| format!("cannot listen on {requested_address} (API_PORT)"))?;
         let address = listener.local_addr()?;
@@ -53,6 +54,7 @@ impl Application {
             create_app(&state, &socket_service, &app_rate_limits)
                 .configure(configure_extra_routes.clone())
         })
+        .workers(worker_count)
         .tcp_nodelay(true)
         .shutdown_signal(shutdown.clone().cancelled_owned())
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
@@ -117,6 +119,14 @@ fn create_app(
         .configure(|config| routes::configure(&mut ServiceConfig::new(config)))
         .wrap(rate_limits.create_sign_in_middleware())
         .wrap(rate_limits.create_detail_middleware())
-        .wrap(DefaultHeaders::new().add(("X-Content-Type-Options", "nosniff")))
+        .wrap(
+            DefaultHeaders::new()
+                .add(("X-Content-Type-Options", "nosniff"))
+                // Phones' HTTP caches would otherwise keep private responses on disk after sign-out.
+                .add(("Cache-Control", "no-store")),
+        )
+        .wrap(Compress::default())
+        .wrap(from_fn(crate::metrics::record_request))
+        .wrap(from_fn(crate::http::logging::add_request_id_header))
         .wrap(crate::http::logging::create_middleware())
 }

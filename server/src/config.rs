@@ -1,6 +1,7 @@
 //! Settings that every entry point needs. `.env.example` describes each variable.
 
 use std::net::{IpAddr, Ipv4Addr};
+use std::num::NonZeroUsize;
 
 use anyhow::{anyhow, ensure};
 use ipnet::IpNet;
@@ -45,6 +46,8 @@ pub struct Operator {
 pub struct ServerSettings {
     pub api_host: IpAddr,
     pub api_port: u16,
+    /// Defaults to the number of cores.
+    pub api_workers: NonZeroUsize,
     pub database_pool_size: u32,
     /// Networks whose `X-Forwarded-For` header is believed.
     pub trusted_proxies: Vec<IpNet>,
@@ -55,6 +58,7 @@ impl Default for ServerSettings {
         Self {
             api_host: Ipv4Addr::LOCALHOST.into(),
             api_port: 8080,
+            api_workers: std::thread::available_parallelism().unwrap_or(NonZeroUsize::MIN),
             database_pool_size: 16,
             trusted_proxies: Vec::new(),
         }
@@ -86,6 +90,10 @@ impl Config {
     pub fn from_env() -> anyhow::Result<Self> {
         let required: RequiredVariables = read_variables("")?;
         check_secret_key(required.secret_key.expose_secret())?;
+        ensure!(
+            required.public_url.scheme() == "https",
+            "PUBLIC_URL must start with https://"
+        );
         let sms_templates: crate::sms::SmsTemplates = read_variables("SMS_")?;
         sms_templates.check()?;
         Ok(Self {

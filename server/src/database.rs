@@ -2,8 +2,9 @@
 
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use secrecy::ExposeSecret;
+use sqlx::migrate::{Migrate, Migrator};
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{Connection, PgConnection, PgPool};
 
@@ -15,6 +16,8 @@ const STATEMENT_TIMEOUT: &str = "10s";
 const IDLE_TRANSACTION_TIMEOUT: &str = "30s";
 /// A connection idle for longer is pinged before use; a busier one skips that round trip.
 const PING_IDLE_THRESHOLD: Duration = Duration::from_secs(1);
+
+static MIGRATOR: Migrator = sqlx::migrate!();
 
 pub fn create_pool(config: &Config) -> anyhow::Result<PgPool> {
     let connect_options = parse_database_url(config.database_url.expose_secret())?.options([
@@ -47,12 +50,37 @@ pub async fn run_migrations(database_url: &str) -> anyhow::Result<()> {
     let mut connection = PgConnection::connect_with(&connect_options)
         .await
         .context("cannot connect to PostgreSQL at DATABASE_URL")?;
-    sqlx::migrate!().run(&mut connection).await?;
+    MIGRATOR.run(&mut connection).await?;
     connection.close().await?;
 
     let pool = PgPool::connect_lazy_with(connect_options);
     JobQueue::new(pool.clone()).run_migrations().await?;
     pool.close().await;
+    Ok(())
+}
+
+/// Fails if this build has a migration that the database lacks.
+pub async fn check_migrations(pool: &PgPool) -> anyhow::Result<()> {
+    const ADVICE: &str = "the database is not migrated; run `shila-server migrate`";
+    let mut connection = pool
+        .acquire()
+        .await
+        .context("cannot connect to PostgreSQL at DATABASE_URL")?;
+    let applied_migrations = connection
+        .list_applied_migrations(&MIGRATOR.table_name)
+        .await
+        .context(ADVICE)?;
+    let is_applied = |version| {
+        applied_migrations
+            .iter()
+            .any(|applied| applied.version == version)
+    };
+    ensure!(
+        MIGRATOR
+            .iter()
+            .all(|migration| is_applied(migration.version)),
+        ADVICE
+    );
     Ok(())
 }
 

@@ -19,6 +19,7 @@ pub mod legal;
 pub mod listings;
 pub mod mail;
 pub mod media;
+pub mod metrics;
 pub mod moderation;
 pub mod openapi;
 pub mod pagination;

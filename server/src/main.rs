@@ -11,7 +11,9 @@ use shila_server::config::read_variables;
 use shila_server::mail::SmtpMailer;
 use shila_server::phone::MobileNumber;
 use shila_server::sms::KannelSmsSender;
-use shila_server::{AppState, Application, Config, Dependencies, database, process, storage};
+use shila_server::{
+    AppState, Application, Config, Dependencies, database, metrics, process, storage,
+};
 use sqlx::{Connection, PgConnection};
 use tracing_subscriber::EnvFilter;
 
@@ -66,6 +68,8 @@ async fn serve_api() -> anyhow::Result<()> {
         store: storage::open_store(read_variables("MEDIA_")?)?,
     };
     let state = Data::new(AppState::new(config, dependencies)?);
+    database::check_migrations(&state.pool).await?;
+    metrics::start_exporter(read_variables("METRICS_")?, state.pool.clone())?;
     let application = Application::build(state, |_| {}).await?;
     tracing::info!(address = %application.address(), "listening");
     application

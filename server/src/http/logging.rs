@@ -2,6 +2,8 @@
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceRequest, ServiceResponse};
+use actix_web::http::header::HeaderName;
+use actix_web::middleware::Next;
 use actix_web::{Error, HttpMessage};
 use tracing::Span;
 use tracing_actix_web::{RequestId, RootSpanBuilder, TracingLogger};
@@ -10,6 +12,20 @@ pub struct RequestSpanBuilder;
 
 pub fn create_middleware() -> TracingLogger<RequestSpanBuilder> {
     TracingLogger::new()
+}
+
+/// Returns the id under which the request is logged, for support.
+pub async fn add_request_id_header(
+    request_id: RequestId,
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> Result<ServiceResponse<impl MessageBody>, Error> {
+    let mut response = next.call(request).await?;
+    let header_name = HeaderName::from_static("x-request-id");
+    response
+        .headers_mut()
+        .insert(header_name, request_id.to_string().try_into()?);
+    Ok(response)
 }
 
 impl RootSpanBuilder for RequestSpanBuilder {

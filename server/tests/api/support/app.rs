@@ -38,6 +38,7 @@ impl TestApp {
 
         let settings = ServerSettings {
             api_port: 0,
+            api_workers: 2.try_into().unwrap(),
             database_pool_size: 10,
             ..Default::default()
         };

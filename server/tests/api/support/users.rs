@@ -13,6 +13,10 @@ impl TestApp {
             .post("/auth/send-code", json!({ "phone": phone }))
             .await
             .expect_status(200);
+        self.read_newest_code(phone).await
+    }
+
+    pub async fn read_newest_code(&self, phone: &str) -> String {
         self.sms_sender.list_messages(Some(phone)).await[0].text[..6].to_owned()
     }
 
