@@ -1,24 +1,25 @@
 //! Everything that depends on the room but not on the stone.
 
 use glam::Vec3A;
-use image::codecs::png::PngEncoder;
 use image::{GrayImage, ImageFormat, RgbImage};
 use serde::{Deserialize, Serialize};
 
 use crate::camera::fit_camera;
-use crate::codec::{check_not_empty, encode_png, resize_to_area};
+use crate::codec::{check_not_empty, encode_color_png, encode_png, resize_to_area};
 use crate::color::{convert_to_luma_chroma, decode_srgb, encode_srgb};
 use crate::floor::{
-    paint_strokes, refine_prediction, remove_small_regions, spread_strokes, upsample_mask,
+    paint_strokes, refine_prediction, remove_small_regions, spread_strokes, straighten_boundary,
+    upsample_mask,
 };
 use crate::grid::Grid;
 use crate::lighting::{
     REFLECTION_RANGE, SHADING_RANGE, estimate_illuminant, estimate_shading, trace_reflection,
 };
+use crate::segments::{Segment, detect_segments};
 use crate::{Camera, RenderError, Segmenter, Stroke};
 
 /// Increment it whenever the layout or the meaning of `StoredAnalysis` changes.
-const FORMAT_VERSION: u8 = 1;
+const FORMAT_VERSION: u8 = 2;
 /// Fixed working sizes make filter radii independent of the photo's resolution.
 const MASK_PIXEL_COUNT: f32 = 720.0 * 540.0;
 const LIGHTING_PIXEL_COUNT: f32 = 512.0 * 384.0;
@@ -44,8 +45,8 @@ pub struct RoomAnalysis {
     pub(crate) mask: GrayImage,
     pub(crate) camera: Camera,
     pub(crate) illuminant: Vec3A,
-    /// Shading divided by `SHADING_RANGE`.
-    pub(crate) shading: GrayImage,
+    /// Irradiance divided by `SHADING_RANGE`, in sRGB.
+    pub(crate) shading: RgbImage,
     /// Reflected radiance divided by `REFLECTION_RANGE`, in sRGB.
     pub(crate) reflection: RgbImage,
 }
@@ -65,7 +66,8 @@ pub fn analyze_room(
         &resize_to_area(room, MASK_PIXEL_COUNT)?,
         convert_to_luma_chroma,
     );
-    let coverage = compute_coverage(room, &colors, source, strokes)?;
+    let segments = detect_segments(&colors);
+    let coverage = compute_coverage(room, &colors, &segments, source, strokes)?;
     let floor = coverage.resample(colors.width, colors.height);
     if floor.values.iter().sum::<f32>() < MIN_FLOOR_FRACTION * floor.values.len() as f32 {
         return Err(RenderError::FloorNotFound);
@@ -75,7 +77,7 @@ pub fn analyze_room(
             camera: Some(camera),
             ..
         } => camera.validate().map(|()| camera)?,
-        _ => fit_camera(&colors, &floor),
+        _ => fit_camera(segments, &floor),
     };
 
     let radiance = Grid::from_image(&resize_to_area(room, LIGHTING_PIXEL_COUNT)?, decode_srgb);
@@ -87,16 +89,17 @@ pub fn analyze_room(
     );
     // Cells far from the floor are never sampled, and black compresses to almost nothing.
     let is_sampled = floor.blur(2).map(|coverage| f32::from(coverage > 1e-4));
+    let encode_light = |light: Grid<Vec3A>, range: f32| {
+        light
+            .map_cells(|x, y, color| color * is_sampled.get(x, y) / range)
+            .to_image(encode_srgb)
+    };
     Ok(RoomAnalysis {
         mask: coverage.to_gray_image(),
         camera,
         illuminant: estimate_illuminant(&radiance, &floor),
-        shading: shading
-            .map_cells(|x, y, value| value * is_sampled.get(x, y) / SHADING_RANGE)
-            .to_gray_image(),
-        reflection: reflection
-            .map_cells(|x, y, color| color * is_sampled.get(x, y) / REFLECTION_RANGE)
-            .to_image(encode_srgb),
+        shading: encode_light(shading, SHADING_RANGE),
+        reflection: encode_light(reflection, REFLECTION_RANGE),
     })
 }
 
@@ -104,6 +107,7 @@ pub fn analyze_room(
 fn compute_coverage(
     room: &RgbImage,
     colors: &Grid<Vec3A>,
+    segments: &[Segment],
     source: FloorSource,
     strokes: &[Stroke],
 ) -> Result<Grid<f32>, RenderError> {
@@ -125,6 +129,7 @@ fn compute_coverage(
         FloorSource::StrokesOnly => colors.map(|_| 0.0),
     };
     spread_strokes(&mut probability, colors, strokes);
+    straighten_boundary(&mut probability, segments);
     remove_small_regions(&mut probability);
     let mut coverage = upsample_mask(&probability, colors, room);
     paint_strokes(&mut coverage, strokes);
@@ -152,15 +157,12 @@ impl RoomAnalysis {
 
     /// Serialises losslessly, to a version byte and the compressed parts.
     pub fn to_bytes(&self) -> Result<Vec<u8>, RenderError> {
-        let mut reflection_png = Vec::new();
-        self.reflection
-            .write_with_encoder(PngEncoder::new(&mut reflection_png))?;
         let stored = StoredAnalysis {
             camera: self.camera,
             illuminant: self.illuminant.into(),
             mask_png: &encode_png(&self.mask)?,
-            shading_png: &encode_png(&self.shading)?,
-            reflection_png: &reflection_png,
+            shading_png: &encode_color_png(&self.shading)?,
+            reflection_png: &encode_color_png(&self.reflection)?,
         };
         postcard::to_extend(&stored, vec![FORMAT_VERSION]).map_err(describe_invalid_analysis)
     }
@@ -188,7 +190,7 @@ impl RoomAnalysis {
             mask: decode_png(stored.mask_png)?.into_luma8(),
             camera: stored.camera,
             illuminant: stored.illuminant.into(),
-            shading: decode_png(stored.shading_png)?.into_luma8(),
+            shading: decode_png(stored.shading_png)?.into_rgb8(),
             reflection: decode_png(stored.reflection_png)?.into_rgb8(),
         })
     }

@@ -44,6 +44,12 @@ pub fn encode_png(mask: &GrayImage) -> Result<Vec<u8>, RenderError> {
     Ok(bytes)
 }
 
+pub(crate) fn encode_color_png(image: &RgbImage) -> Result<Vec<u8>, RenderError> {
+    let mut bytes = Vec::new();
+    image.write_with_encoder(PngEncoder::new(&mut bytes))?;
+    Ok(bytes)
+}
+
 fn composite_over_white(image: DynamicImage) -> RgbImage {
     if !image.color().has_alpha() {
         return image.into_rgb8();

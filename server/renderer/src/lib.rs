@@ -14,6 +14,7 @@ mod grid;
 mod lighting;
 mod render;
 mod segmenter;
+mod segments;
 mod stone;
 mod watermark;
 

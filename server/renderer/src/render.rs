@@ -18,7 +18,7 @@ use crate::{CropRectangle, RenderError, RoomAnalysis};
 const NORMAL_REFLECTANCE: f32 = 0.045;
 const MAX_REFLECTANCE: f32 = 0.25;
 /// Linear values above this roll off smoothly, so that sunlit white stone keeps its veins.
-const HIGHLIGHT_KNEE: f32 = 0.75;
+const HIGHLIGHT_KNEE: f32 = 0.8;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize)]
 #[serde(rename_all = "snake_case")]
@@ -95,7 +95,7 @@ struct FloorShader {
     projection: Projection,
     slabs: SlabLayout,
     illuminant: Vec3A,
-    shading: Grid<f32>,
+    shading: Grid<Vec3A>,
     /// Absent for a matte finish.
     reflection: Option<Grid<Vec3A>>,
 }
@@ -119,7 +119,9 @@ impl FloorShader {
                 options.rotation_degrees.to_radians(),
             ),
             illuminant: analysis.illuminant,
-            shading: Grid::from_gray_image(&analysis.shading).map(|value| value * SHADING_RANGE),
+            shading: Grid::from_image(&analysis.shading, |pixel| {
+                decode_srgb(pixel) * SHADING_RANGE
+            }),
             reflection: (options.finish == Finish::Polished).then(|| {
                 Grid::from_image(&analysis.reflection, |pixel| {
                     decode_srgb(pixel) * REFLECTION_RANGE
@@ -143,7 +145,8 @@ impl FloorShader {
         if let Some(reflection) = &self.reflection {
             let reflectance = compute_reflectance(self.projection.cast_ray(position).y);
             // What shades the floor, such as a table above it, also blocks its view of the room.
-            color = color.lerp(reflection.sample(position) * shading.min(1.0), reflectance);
+            let visibility = shading.max_element().min(1.0).powi(2);
+            color = color.lerp(reflection.sample(position) * visibility, reflectance);
         }
         compress_highlights(color)
     }

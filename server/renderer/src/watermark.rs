@@ -7,7 +7,7 @@ use crate::RenderError;
 
 const WATERMARK_PNG: &[u8] = include_bytes!("../assets/watermark.png");
 /// The mark's width as a fraction of the geometric mean of the image's sides.
-const WIDTH_FRACTION: f32 = 0.16;
+const WIDTH_FRACTION: f32 = 0.135;
 
 /// Draws the mark on the floor, near the bottom right, so that the rest of the photo is
 /// untouched. Where no part of the floor can hold it, it goes in the bottom right corner.

@@ -3,9 +3,9 @@
 use glam::{Vec2, Vec3A};
 use rayon::prelude::*;
 
-use super::segments::{Segment, detect_segments};
 use super::{Camera, Projection};
 use crate::grid::Grid;
+use crate::segments::Segment;
 
 /// A single photo has no scale, so the height of a hand-held phone is assumed.
 const CAMERA_HEIGHT_METERS: f32 = 1.4;
@@ -32,10 +32,11 @@ struct Evidence {
 
 /// Maximises the posterior over yaw, pitch, roll, focal length and shift. Without straight
 /// edges the priors alone give a typical camera whose horizon is above the floor.
-pub fn fit_camera(colors: &Grid<Vec3A>, floor: &Grid<f32>) -> Camera {
+/// `segments` are in cells of `floor`.
+pub fn fit_camera(segments: Vec<Segment>, floor: &Grid<f32>) -> Camera {
     let evidence = Evidence {
-        image_size: colors.size(),
-        segments: weight_segments(detect_segments(colors), floor),
+        image_size: floor.size(),
+        segments: weight_segments(segments, floor),
         far_floor_position: find_far_floor(floor),
     };
     let mut candidates: Vec<(f32, Camera)> = list_grid_cameras()

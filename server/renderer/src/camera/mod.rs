@@ -1,7 +1,6 @@
 //! The pinhole camera that relates image positions to the floor plane.
 
 mod fitting;
-mod segments;
 
 use glam::{Mat3, Vec2, Vec3};
 use serde::{Deserialize, Serialize};

@@ -2,8 +2,12 @@
 
 mod refinement;
 mod regions;
+mod spreading;
+mod straightening;
 mod strokes;
 
 pub use refinement::{refine_prediction, upsample_mask};
 pub use regions::remove_small_regions;
-pub use strokes::{Stroke, StrokeMode, paint_strokes, spread_strokes};
+pub use spreading::spread_strokes;
+pub use straightening::straighten_boundary;
+pub use strokes::{Stroke, StrokeMode, paint_strokes};

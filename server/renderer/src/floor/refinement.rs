@@ -11,7 +11,13 @@ use crate::grid::Grid;
 
 /// Rows are refined only between the first and last cell whose log-odds are within this.
 const CERTAIN_LOG_ODDS: f32 = 5.0;
+const ITERATION_COUNT: usize = 4;
+/// The log-odds added by a unanimous vote of the similar cells.
+const VOTE_WEIGHT: f32 = 7.0;
+const COLOR_SIGMA: f32 = 0.045;
+/// The voting cells: their number, and the largest distance in cells.
 const TAP_COUNT: usize = 64;
+const TAP_RADIUS: f32 = 32.0;
 
 fn sigmoid(log_odds: f32) -> f32 {
     1.0 / (1.0 + (-log_odds).exp())
@@ -20,11 +26,10 @@ fn sigmoid(log_odds: f32) -> f32 {
 /// Mean-field inference in a conditional random field: each uncertain cell moves towards the
 /// label of the nearby cells that resemble it. Returns the floor probability.
 pub fn refine_prediction(log_odds: &Grid<f32>, colors: &Grid<Vec3A>) -> Grid<f32> {
-    let (vote_weight, bias) = (7.0, 0.0);
-    let channels = [0, 1, 2].map(|channel| colors.map(|color| color[channel] / 0.045));
+    let channels = [0, 1, 2].map(|channel| colors.map(|color| color[channel] / COLOR_SIGMA));
     let offsets = list_tap_offsets();
-    let mut probability = log_odds.map(|v| sigmoid(v + bias));
-    for _ in 0..4.0 as usize {
+    let mut probability = log_odds.map(sigmoid);
+    for _ in 0..ITERATION_COUNT {
         let previous = probability.clone();
         let rows = probability.values.par_chunks_mut(log_odds.width);
         rows.zip(log_odds.values.par_chunks(log_odds.width))
@@ -40,7 +45,7 @@ pub fn refine_prediction(log_odds: &Grid<f32>, colors: &Grid<Vec3A>) -> Grid<f32
                 let means =
                     average_similar_cells(&previous, &channels, &offsets, y, first..last + 1);
                 for (x, mean) in (first..).zip(means) {
-                    row[x] = sigmoid(priors[x] + bias + vote_weight * (2.0 * mean - 1.0));
+                    row[x] = sigmoid(priors[x] + VOTE_WEIGHT * (2.0 * mean - 1.0));
                 }
             });
     }
@@ -51,7 +56,7 @@ pub fn refine_prediction(log_odds: &Grid<f32>, colors: &Grid<Vec3A>) -> Grid<f32
 fn list_tap_offsets() -> Vec<(isize, isize)> {
     const GOLDEN_ANGLE: f32 = 2.399_963;
     let compute_offset = |index: usize| {
-        let radius = 1.0 + 32.0 * (index as f32 / TAP_COUNT as f32).powf(1.5);
+        let radius = 1.0 + TAP_RADIUS * (index as f32 / TAP_COUNT as f32).powf(1.5);
         let offset = (Vec2::from_angle(index as f32 * GOLDEN_ANGLE) * radius).round();
         (offset.x as isize, offset.y as isize)
     };
@@ -111,7 +116,7 @@ fn average_similar_cells(
 /// Joint bilateral upsampling of `probability` to antialiased coverage at the size of `room`.
 pub fn upsample_mask(probability: &Grid<f32>, colors: &Grid<Vec3A>, room: &RgbImage) -> Grid<f32> {
     const RADIUS: isize = 2;
-    const COLOR_SIGMA: f32 = 0.08;
+    const SIGMA: f32 = 0.08;
     let smoothed = probability.blur(1);
     let room_size = Vec2::new(room.width() as f32, room.height() as f32);
     Grid::from_fn(room.width() as usize, room.height() as usize, |x, y| {
@@ -126,7 +131,7 @@ pub fn upsample_mask(probability: &Grid<f32>, colors: &Grid<Vec3A>, room: &RgbIm
         for offset_y in -RADIUS..=RADIUS {
             for offset_x in -RADIUS..=RADIUS {
                 let tap_color = colors.get_offset(cell_x, cell_y, offset_x, offset_y);
-                let weight = compute_similarity(color, tap_color, COLOR_SIGMA);
+                let weight = compute_similarity(color, tap_color, SIGMA);
                 sum += weight * probability.get_offset(cell_x, cell_y, offset_x, offset_y);
                 total_weight += weight;
             }
@@ -134,4 +139,23 @@ pub fn upsample_mask(probability: &Grid<f32>, colors: &Grid<Vec3A>, room: &RgbIm
         // The threshold is below 0.5 so that pixels tinted by the old floor are covered too.
         smoothstep(0.25, 0.55, (spatial_mean + sum / total_weight) / 2.0)
     })
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn thin_leg_that_the_model_blurred_away_is_recovered() {
+        let is_furniture = |x: usize, y: usize| y < 20 || (y < 40 && (30..33).contains(&x));
+        let colors = Grid::from_fn(64, 64, |x, y| {
+            Vec3A::X * if is_furniture(x, y) { 0.1 } else { 0.7 }
+        });
+        let log_odds = Grid::from_fn(64, 64, |_, y| if y < 20 { -6.0 } else { 1.0 });
+
+        let probability = refine_prediction(&log_odds, &colors);
+
+        assert!(probability.get(31, 26) < 0.5);
+        assert!(probability.get(34, 26) > 0.5);
+    }
 }

@@ -2,6 +2,10 @@
 
 use crate::grid::Grid;
 
+/// The smallest patch of floor and the smallest hole in it, as shares of the image.
+const MIN_FLOOR_FRACTION: f32 = 0.0003;
+const MIN_HOLE_FRACTION: f32 = 0.001;
+
 /// Removes specks of floor and fills pinholes in it.
 pub fn remove_small_regions(probability: &mut Grid<f32>) {
     let cell_count = probability.values.len();
@@ -13,9 +17,9 @@ pub fn remove_small_regions(probability: &mut Grid<f32>) {
         }
         let region = collect_region(&is_floor, start, &mut is_visited);
         let (min_fraction, replacement) = if is_floor.values[start] {
-            (0.0003, 0.0)
+            (MIN_FLOOR_FRACTION, 0.0)
         } else {
-            (0.0004, 1.0)
+            (MIN_HOLE_FRACTION, 1.0)
         };
         if (region.len() as f32) < min_fraction * cell_count as f32 {
             for index in region {

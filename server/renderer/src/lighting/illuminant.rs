@@ -7,8 +7,8 @@ use crate::grid::Grid;
 
 /// The luminance of a white floor, from the dimmest room to the brightest. The eye adapts to a
 /// dim room, so white stone rendered at the measured level would look grey.
-const MIN_LEVEL: f32 = 0.6;
-const MAX_LEVEL: f32 = 0.92;
+const MIN_LEVEL: f32 = 0.58;
+const MAX_LEVEL: f32 = 1.0;
 /// The share of the measured colour cast that is applied; some of it is paint, not light.
 const CAST_STRENGTH: f32 = 0.5;
 
@@ -37,5 +37,5 @@ pub fn estimate_illuminant(radiance: &Grid<Vec3A>, floor: &Grid<f32>) -> Vec3A {
     let cast = (white / white.max_element())
         .max(Vec3A::splat(0.4))
         .powf(CAST_STRENGTH);
-    cast * (0.42 + 0.7 * bright_luminance).clamp(MIN_LEVEL, MAX_LEVEL)
+    cast * (0.45 + bright_luminance).clamp(MIN_LEVEL, MAX_LEVEL)
 }

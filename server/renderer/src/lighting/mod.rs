@@ -3,6 +3,7 @@
 mod illuminant;
 mod occlusion;
 mod reflection;
+mod retinex;
 mod shading;
 
 pub use illuminant::estimate_illuminant;

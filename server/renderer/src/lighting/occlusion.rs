@@ -5,7 +5,7 @@ use glam::Vec2;
 use crate::camera::Projection;
 use crate::grid::Grid;
 
-const DISTANCES_METERS: [f32; 7] = [0.02, 0.05, 0.1, 0.17, 0.27, 0.42, 0.65];
+const DISTANCES_METERS: [f32; 7] = [0.03, 0.07, 0.12, 0.2, 0.32, 0.5, 0.8];
 /// Radians from the direction away from the camera. An object on the near side of a cell only
 /// hides it, whereas one on the far side stands on the floor there or hangs over it.
 const ANGLES: [f32; 5] = [-0.9, -0.4, 0.0, 0.4, 0.9];

@@ -1,6 +1,7 @@
 //! Floor probability from the MOSAIC R4 segmentation model.
 
 mod graph;
+mod model_file;
 
 use std::path::Path;
 use std::sync::Arc;

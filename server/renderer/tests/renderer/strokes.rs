@@ -83,6 +83,26 @@ fn stroke_overrides_a_known_mask() {
 }
 
 #[test]
+fn stroke_covers_exactly_the_pixels_within_its_radius() {
+    let room = Room::with_carpet();
+    let source = FloorSource::Known {
+        mask: &GrayImage::new(1, 1),
+        camera: None,
+    };
+    let stroke = create_stroke(Add, &[[0.9, 0.1], [0.1, 0.5], [0.5, 0.5], [0.5, 0.9]]);
+    let analysis = analyze_room(&room.photo, source, &[stroke]).unwrap();
+    // The radius is 12.8 pixels. The pairs lie across the diagonal, horizontal and vertical parts.
+    for (inside, outside) in [
+        ((320, 155), (320, 160)),
+        ((200, 251), (200, 255)),
+        ((331, 350), (335, 350)),
+    ] {
+        assert_eq!(analysis.mask().get_pixel(inside.0, inside.1).0, [255]);
+        assert_eq!(analysis.mask().get_pixel(outside.0, outside.1).0, [0]);
+    }
+}
+
+#[test]
 fn coordinate_outside_the_image_is_invalid_parameter() {
     let room = Room::with_carpet();
     for coordinate in [-0.1, 1.1, f32::NAN] {
