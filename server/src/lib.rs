@@ -28,6 +28,7 @@ pub mod process;
 pub mod quota;
 pub mod realtime;
 mod routes;
+pub mod search;
 pub mod sms;
 pub mod state;
 pub mod storage;

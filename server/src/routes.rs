@@ -15,4 +15,5 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::listings::routes::configure(config);
     crate::media::routes::configure(config);
     crate::realtime::bridge::configure(config);
+    crate::search::routes::configure(config);
 }

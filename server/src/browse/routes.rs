@@ -9,6 +9,8 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::ValidQuery;
 use crate::ids::ListingId;
 use crate::pagination::{Page, PageParams};
+use crate::search::model::TextFilter;
+use crate::search::search_listings;
 use crate::state::AppState;
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -29,16 +31,24 @@ async fn list_categories(state: Data<AppState>) -> ApiResult<Json<Page<Category>
 /// Returns the visible listings that match every filter.
 #[utoipa::path(
     tag = "listings",
-    params(ListingFilters, PageParams),
+    params(ListingFilters, TextFilter, PageParams),
     responses((status = OK, body = Page<ListingCard>))
 )]
 #[get("/listings")]
 async fn list_listings(
     state: Data<AppState>,
     ValidQuery(filters): ValidQuery<ListingFilters>,
+    ValidQuery(text_filter): ValidQuery<TextFilter>,
     page: Query<PageParams>,
 ) -> ApiResult<Json<Page<ListingCard>>> {
-    let listings = queries::list_listings(&state.pool, &filters, &page).await?;
+    let listings = match text_filter.q.filter(|text| !text.is_empty()) {
+        Some(text) => {
+            search_listings(&state.pool, &text, &filters, &page)
+                .await?
+                .0
+        }
+        None => queries::list_listings(&state.pool, &filters, &page).await?,
+    };
     // Only an empty list can have an unknown category, so a full one skips this round trip.
     if listings.items.is_empty()
         && let Some(category_id) = &filters.category

@@ -1,0 +1,12 @@
+//! Text search over listings, firms and categories. docs/search.md describes the design.
+
+mod city_mention;
+mod interpretation;
+mod lexicon;
+pub mod model;
+mod queries;
+mod results;
+pub mod routes;
+mod spelling;
+
+pub use results::search_listings;
