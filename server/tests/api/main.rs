@@ -9,8 +9,10 @@ mod support;
 
 mod auth;
 mod blocks;
+mod browse;
 mod firms;
 mod legal;
 mod listings;
 mod moderation;
 mod requests;
+mod search;

@@ -1,4 +1,5 @@
 mod app;
+pub mod browse;
 mod client;
 mod database;
 mod firms;

@@ -1,0 +1,4 @@
+mod cities;
+mod index;
+mod matching;
+mod tabs;
