@@ -6,4 +6,5 @@ export const limits = {
   listingTitle: { maxLength: 120 },
   optionQuery: { maxLength: 60 },
   reportNote: { maxLength: 500 },
+  searchQuery: { minLength: 2, maxLength: 120 },
 };

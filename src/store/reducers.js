@@ -1,5 +1,6 @@
 import { citySlice } from '../features/city/citySlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
+import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
 
 /** Persisted, and kept after sign-out. */
 export const deviceReducers = {
@@ -8,4 +9,6 @@ export const deviceReducers = {
 };
 
 /** Persisted, and reset by sign-out. */
-export const privateReducers = {};
+export const privateReducers = {
+  recentSearches: recentSearchesSlice.reducer,
+};

@@ -9,4 +9,5 @@ export { default as home } from './home.json';
 export { default as listing } from './listing.json';
 export { default as media } from './media.json';
 export { default as products } from './products.json';
+export { default as search } from './search.json';
 export { default as services } from './services.json';

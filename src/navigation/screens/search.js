@@ -1,1 +1,6 @@
-export const searchScreens = [];
+import { SearchScreen } from '../../screens/Search/SearchScreen';
+import { ROUTES } from '../routes';
+
+export const searchScreens = [
+  { name: ROUTES.Search, component: SearchScreen, hasTabBar: true },
+];

@@ -18,6 +18,7 @@ import { FIRM_TYPES } from '../../constants';
 import { useGetFirmPagesInfiniteQuery } from '../../features/browse/browseApi';
 import { getScopeParams } from '../../features/city/scope';
 import { useCityId } from '../../features/city/useCityId';
+import { SearchIconButton } from '../Search/SearchEntry';
 
 export const FirmDirectoryScreen = () => {
   const { t } = useTranslation();
@@ -33,7 +34,15 @@ export const FirmDirectoryScreen = () => {
   return (
     <Screen
       header={
-        <Header title={t('firms.directoryTitle')} actions={<CityButton />} />
+        <Header
+          title={t('firms.directoryTitle')}
+          actions={
+            <>
+              <CityButton />
+              <SearchIconButton tab="firms" />
+            </>
+          }
+        />
       }
     >
       <FilterBar>

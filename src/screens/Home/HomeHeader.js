@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CityButton, Emblem, Header, Text } from '../../components/common';
 import { colors, spacing } from '../../constants';
+import { SearchBarButton } from '../Search/SearchEntry';
 
 const Wordmark = () => (
   <View style={styles.wordmark}>
@@ -20,7 +21,9 @@ const Wordmark = () => (
 );
 
 export const HomeHeader = () => (
-  <Header center={<Wordmark />} actions={<CityButton />} />
+  <Header center={<Wordmark />} actions={<CityButton />}>
+    <SearchBarButton />
+  </Header>
 );
 
 const styles = StyleSheet.create({

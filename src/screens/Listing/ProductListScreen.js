@@ -31,6 +31,7 @@ import {
   SCOPES,
 } from '../../features/city/scope';
 import { useCityId } from '../../features/city/useCityId';
+import { SearchIconButton } from '../Search/SearchEntry';
 
 const EmptyProducts = ({ hasFilters, onClearFilters }) => {
   const { t } = useTranslation();
@@ -107,6 +108,7 @@ const ProductList = ({ initialCategory, initialScope, firmId }) => {
               ? t('products.catalogue')
               : formatScopedTitle(subject, cityId, scope)
           }
+          actions={<SearchIconButton />}
         />
       }
     >
