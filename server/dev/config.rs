@@ -23,7 +23,9 @@ pub fn create_dev_config(database_url: &str, server: ServerSettings) -> anyhow::
             detail_requests_per_ip_per_minute: 6_000_000,
             codes_per_ip_per_day: i32::MAX,
             codes_per_day: i32::MAX,
+            contact_events_per_ip_per_day: i32::MAX,
         },
         sms_templates: Default::default(),
+        app_links: Default::default(),
     })
 }

@@ -23,6 +23,7 @@ pub struct Config {
     pub server: ServerSettings,
     pub limits: Limits,
     pub sms_templates: crate::sms::SmsTemplates,
+    pub app_links: crate::share::AppLinks,
 }
 
 #[derive(Deserialize)]
@@ -73,6 +74,7 @@ pub struct Limits {
     pub detail_requests_per_ip_per_minute: u32,
     pub codes_per_ip_per_day: i32,
     pub codes_per_day: i32,
+    pub contact_events_per_ip_per_day: i32,
 }
 
 impl Default for Limits {
@@ -82,6 +84,7 @@ impl Default for Limits {
             detail_requests_per_ip_per_minute: 300,
             codes_per_ip_per_day: 200,
             codes_per_day: 20_000,
+            contact_events_per_ip_per_day: 2_000,
         }
     }
 }
@@ -104,6 +107,7 @@ impl Config {
             server: read_variables("")?,
             limits: read_variables("LIMIT_")?,
             sms_templates,
+            app_links: read_variables("APP_")?,
         })
     }
 }

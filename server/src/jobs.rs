@@ -73,6 +73,7 @@ fn register_jobs(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
     Ok(options
         .define_job::<crate::accounts::deletion::PurgeAccount>()
         .define_job::<crate::auth::cleanup::DeleteExpiredRows>()
+        .define_job::<crate::enquiries::alert::SendEnquiryAlert>()
         .define_job::<crate::mail::SendModeratorMail>()
         .define_job::<crate::media::cleanup::DeleteObjects>()
         .define_job::<crate::media::cleanup::DeleteUnusedFiles>()

@@ -8,6 +8,9 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::firms::routes::configure(config);
     crate::blocks::routes::configure(config);
     crate::browse::routes::configure(config);
+    crate::contact::routes::configure(config);
+    crate::dashboard::routes::configure(config);
+    crate::enquiries::routes::configure(config);
     crate::health::configure(config);
     crate::moderation::configure(config);
     crate::legal::routes::configure(config);
@@ -16,4 +19,6 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::media::routes::configure(config);
     crate::realtime::bridge::configure(config);
     crate::search::routes::configure(config);
+    crate::share::routes::configure(config);
+    crate::shortlist::routes::configure(config);
 }

@@ -12,7 +12,7 @@
     <header>
       <div class="brand">
         <svg viewBox="0 0 24 24" width="28" height="28" aria-hidden="true">
-          <path d="M12 2.5 21.5 7.5 12 12.5 2.5 7.5ZM2.5 12 12 17 21.5 12M2.5 16.5 12 21.5 21.5 16.5" />
+          <path d="M12 1.5 22.5 7.5 12 13.5 1.5 7.5ZM1.5 12 12 18 22.5 12M1.5 16.5 12 22.5 22.5 16.5" />
         </svg>
         SHILA
       </div>

@@ -1,6 +1,7 @@
-use sqlx::PgExecutor;
+use sqlx::{PgConnection, PgExecutor};
 
 use super::model::{Role, User};
+use crate::error::{ApiResult, ErrorCode};
 use crate::ids::{FirmId, UserId};
 use crate::phone::MobileNumber;
 
@@ -45,6 +46,18 @@ pub async fn get_user(executor: impl PgExecutor<'_>, user_id: UserId) -> sqlx::R
         firm_id: row.firm_id,
         created_at: row.created_at,
     })
+}
+
+/// Serializes one user's concurrent writes. Fails with 401 if the account has just been deleted.
+pub async fn lock_user(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",
+        user_id.0,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ErrorCode::NotSignedIn)?;
+    Ok(())
 }
 
 pub async fn set_display_name(

@@ -57,6 +57,14 @@ pub enum ErrorCode {
     BulkActionRefused,
 
     // Enquiries
+    ContactDailyLimit,
+    EnquiryBlocked,
+    EnquiryDailyLimit,
+    EnquiryDuplicate,
+    EnquiryOwnFirm,
+    EnquiryStatusConflict,
+    ReplyBlocked,
+    ShortlistFull,
 
     // Moderation
     AlreadyReported,
@@ -125,6 +133,14 @@ impl ErrorCode {
             Self::BulkActionRefused => (Status::UNPROCESSABLE_ENTITY, "Nothing was changed, because some of the selected listings do not allow this."),
 
             // Enquiries
+            Self::ContactDailyLimit => (Status::CONFLICT, "Too many calls and messages were recorded today."),
+            Self::EnquiryBlocked => (Status::FORBIDDEN, "You cannot send enquiries to this firm."),
+            Self::EnquiryDailyLimit => (Status::CONFLICT, "You have sent today's 10 enquiries. Call the seller, or try again tomorrow."),
+            Self::EnquiryDuplicate => (Status::CONFLICT, "You already enquired today"),
+            Self::EnquiryOwnFirm => (Status::FORBIDDEN, "You cannot send an enquiry to your own firm."),
+            Self::EnquiryStatusConflict => (Status::CONFLICT, "This enquiry cannot go back to an earlier status."),
+            Self::ReplyBlocked => (Status::FORBIDDEN, "You cannot reply to this buyer."),
+            Self::ShortlistFull => (Status::CONFLICT, "Your shortlist is full. Remove a stone to add another."),
 
             // Moderation
             Self::AlreadyReported => (Status::CONFLICT, "You have already reported this. Our team is reviewing it."),

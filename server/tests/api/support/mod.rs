@@ -2,6 +2,7 @@ mod app;
 pub mod browse;
 mod client;
 mod database;
+mod enquiries;
 mod firms;
 pub mod listings;
 pub mod media;
