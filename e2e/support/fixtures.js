@@ -79,6 +79,13 @@ const createTestApi = apiUrl => {
       { name, gstin },
     );
 
+  const rejectFirm = async ({ id }, reason) =>
+    client.post(
+      `/admin/verifications/${id}/reject`,
+      await client.getDevSession('moderator'),
+      { reason },
+    );
+
   /** Resolves to a session with a verified `firm`. */
   const createSeller = async firmFields => {
     const seller = await createPendingSeller(firmFields);
@@ -101,13 +108,38 @@ const createTestApi = apiUrl => {
       ...listingFields,
     });
 
+  const createEnquiry = (buyer, listing, enquiryFields) =>
+    client.post('/enquiries', buyer, {
+      listingId: listing.id,
+      message:
+        'Please share your best rate with delivery, and photos of the current lot.',
+      ...enquiryFields,
+    });
+
+  /** Reports `firm` as a new user, and resolves the report by suspending it. */
+  const suspendFirm = async (firm, reason) => {
+    const report = await client.post('/reports', await createUser(), {
+      targetType: 'firm',
+      targetId: firm.id,
+      reason: 'misleading',
+    });
+    return client.post(
+      `/admin/reports/${report.id}/resolve`,
+      await client.getDevSession('moderator'),
+      { action: 'suspend_firm', reason },
+    );
+  };
+
   return {
     ...client,
     approveFirm,
+    createEnquiry,
     createListing,
     createPendingSeller,
     createSeller,
     createUser,
+    rejectFirm,
+    suspendFirm,
     uploadImage,
   };
 };

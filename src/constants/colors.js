@@ -18,6 +18,9 @@ export const colors = {
   error: '#B91C1C',
   success: '#166534',
 
+  /** The second series of a chart, beside `primaryLight`. */
+  chartSecondary: '#2FAA6A',
+
   backdrop: 'rgba(0, 0, 0, 0.5)',
   imageOverlay: 'rgba(0, 0, 0, 0.68)',
   viewerBackground: '#000000',

@@ -1,6 +1,8 @@
 import { citySlice } from '../features/city/citySlice';
+import { contactQueueSlice } from '../features/contact/contactQueueSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
+import { shortlistSlice } from '../features/shortlist/shortlistSlice';
 
 /** Persisted, and kept after sign-out. */
 export const deviceReducers = {
@@ -11,4 +13,6 @@ export const deviceReducers = {
 /** Persisted, and reset by sign-out. */
 export const privateReducers = {
   recentSearches: recentSearchesSlice.reducer,
+  contactQueue: contactQueueSlice.reducer,
+  shortlistChanges: shortlistSlice.reducer,
 };

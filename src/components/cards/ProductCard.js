@@ -5,6 +5,7 @@ import { useOpenListing } from '../../features/browse/useOpenListing';
 import { getCityName } from '../../features/city/cities';
 import { useCityId } from '../../features/city/useCityId';
 import { formatPrice, formatThickness, joinDetails } from '../../utils';
+import { ShortlistButton } from '../actions/ShortlistButton';
 import {
   Card,
   Grid,
@@ -69,6 +70,7 @@ export const ProductCard = ({ listing }) => {
           <VerifiedFirmName name={listing.firmName} />
         </View>
       </Card>
+      <ShortlistButton listing={listing} style={styles.heart} />
     </View>
   );
 };
@@ -102,6 +104,7 @@ export const ProductGridSkeleton = ({ cardCount = 6 }) => (
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },
+  heart: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
   city: {
     position: 'absolute',
     left: spacing.sm,

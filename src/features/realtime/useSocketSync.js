@@ -8,9 +8,9 @@ import { useIsForeground } from './useIsForeground';
 
 /** The cache tags that each server event makes stale. */
 const TAGS_BY_EVENT = {
-  'enquiry:new': [],
-  'enquiry:status': [],
-  'firm:status': ['account'],
+  'enquiry:new': ['enquiries'],
+  'enquiry:status': ['enquiries'],
+  'firm:status': ['account', 'myFirm'],
   'preview:update': [],
 };
 const EVENT_TAGS = Object.values(TAGS_BY_EVENT).flat();

@@ -1,3 +1,5 @@
+import { ROUTES } from '../../navigation/routes';
+
 /**
  * The links to other areas, in groups. `titleKey` is a translation key. A link
  * with `isVisible(user)` shows only when that returns true; `user` may be null.
@@ -6,9 +8,29 @@
  *   requiresSignIn?: boolean, isVisible?: (user: object | null) => boolean}[]>}
  */
 export const ACCOUNT_LINKS = {
-  activity: [],
+  activity: [
+    {
+      titleKey: 'enquiries.mine',
+      icon: 'message-text-outline',
+      route: ROUTES.Enquiries,
+      params: { tab: 'sent' },
+      requiresSignIn: true,
+    },
+    {
+      titleKey: 'shortlist.title',
+      icon: 'heart-outline',
+      route: ROUTES.Shortlist,
+    },
+  ],
 
-  business: [],
+  business: [
+    {
+      titleKey: 'dashboard.title',
+      icon: 'storefront-outline',
+      route: ROUTES.SellerDashboard,
+      isVisible: user => Boolean(user?.firmId),
+    },
+  ],
 
   moderation: [],
 };

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ContactButtons, ShareButton } from '../../components/actions';
 import { ProductCard, ProductGridSkeleton } from '../../components/cards';
 import {
+  getQueryState,
   Header,
   PagedList,
   QueryView,
@@ -44,6 +46,8 @@ export const FirmProfileScreen = ({ navigation, route }) => {
     kind: 'service',
     limit: SERVICE_PAGE_SIZE,
   });
+  const loadedFirm =
+    getQueryState(firmQuery) === 'loaded' && firmQuery.currentData;
   const hasProducts = getPagedItems(productQuery.currentData).length > 0;
   const hasNoServices =
     serviceQuery.isSuccess &&
@@ -56,7 +60,17 @@ export const FirmProfileScreen = ({ navigation, route }) => {
   };
 
   return (
-    <Screen header={<Header title={t('firms.profileTitle')} />}>
+    <Screen
+      header={
+        <Header
+          title={t('firms.profileTitle')}
+          actions={
+            loadedFirm && <ShareButton variant="header" firm={loadedFirm} />
+          }
+        />
+      }
+      footer={loadedFirm && <ContactButtons firm={loadedFirm} />}
+    >
       <QueryView query={firmQuery} skeleton={<FirmSkeleton />}>
         {firm => (
           <PagedList

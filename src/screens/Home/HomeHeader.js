@@ -1,7 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CityButton, Emblem, Header, Text } from '../../components/common';
+import {
+  CityButton,
+  Emblem,
+  Header,
+  IconButton,
+  Text,
+} from '../../components/common';
 import { colors, spacing } from '../../constants';
 import { SearchBarButton } from '../Search/SearchEntry';
+import { ROUTES } from '../../navigation/routes';
 
 const Wordmark = () => (
   <View style={styles.wordmark}>
@@ -20,8 +29,30 @@ const Wordmark = () => (
   </View>
 );
 
+const ShortlistLink = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <IconButton
+      variant="header"
+      icon="heart-outline"
+      label={t('shortlist.title')}
+      onPress={() => navigation.navigate(ROUTES.Shortlist)}
+    />
+  );
+};
+
 export const HomeHeader = () => (
-  <Header center={<Wordmark />} actions={<CityButton />}>
+  <Header
+    center={<Wordmark />}
+    actions={
+      <>
+        <CityButton />
+        <ShortlistLink />
+      </>
+    }
+  >
     <SearchBarButton />
   </Header>
 );

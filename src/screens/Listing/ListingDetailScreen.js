@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import {
+  ContactButtons,
+  ShareButton,
+  ShortlistButton,
+} from '../../components/actions';
+import {
   ErrorState,
   getQueryState,
   Header,
@@ -32,7 +37,13 @@ const LoadedListing = ({ listing, similarQuery, onRefresh }) => {
   return (
     <Screen
       floatingHeader
-      header={<GalleryHeader title={listing.title} isSolid={isHeaderSolid} />}
+      header={
+        <GalleryHeader title={listing.title} isSolid={isHeaderSolid}>
+          <ShareButton variant="floating" listing={listing} />
+          <ShortlistButton listing={listing} />
+        </GalleryHeader>
+      }
+      footer={<ContactButtons firm={listing.firm} listing={listing} />}
     >
       <ScrollView
         refreshControl={refreshControl}

@@ -1,0 +1,3 @@
+export * from './ContactButtons';
+export * from './ShareButton';
+export * from './ShortlistButton';
