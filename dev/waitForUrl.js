@@ -3,7 +3,9 @@ const { setTimeout: sleep } = require('node:timers/promises');
 const POLL_INTERVAL_MS = 200;
 
 const isResponding = url =>
-  fetch(url, { headers: { accept: 'text/html,*/*' } }).then(
+  fetch(url, {
+    headers: { accept: 'text/html,*/*', connection: 'close' },
+  }).then(
     response => response.ok,
     () => false,
   );

@@ -19,6 +19,8 @@ const createApiClient = apiUrl => {
     const response = await fetch(apiUrl + url, {
       method,
       headers: {
+        // Busy test processes can miss the server closing an idle connection.
+        connection: 'close',
         ...(session && { authorization: `Bearer ${session.token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
       },
