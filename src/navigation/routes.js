@@ -26,7 +26,8 @@ export const ROUTES = {
   SellerDashboard: 'SellerDashboard',
   EditProfile: 'EditProfile',
   Catalogue: 'Catalogue',
-  ListingEditor: 'ListingEditor', // {listingId?}
+  ListingEditor: 'ListingEditor', // {listingId?, sourceListingId?}
+  ListingPreview: 'ListingPreview', // {listing}
   AdminVerifications: 'AdminVerifications',
   AdminReports: 'AdminReports',
   AdminAuditLog: 'AdminAuditLog',

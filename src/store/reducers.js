@@ -1,3 +1,4 @@
+import { listingDraftsSlice } from '../features/catalogue/listingDraftsSlice';
 import { citySlice } from '../features/city/citySlice';
 import { contactQueueSlice } from '../features/contact/contactQueueSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
@@ -15,4 +16,5 @@ export const privateReducers = {
   recentSearches: recentSearchesSlice.reducer,
   contactQueue: contactQueueSlice.reducer,
   shortlistChanges: shortlistSlice.reducer,
+  listingDrafts: listingDraftsSlice.reducer,
 };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationDialog } from '../modals';
 
 /** While `enabled`, asks before the screen is left by any back action. */
-export const DiscardGuard = ({ enabled }) => {
+export const DiscardGuard = ({ enabled, onDiscard }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -13,6 +13,7 @@ export const DiscardGuard = ({ enabled }) => {
 
   const handleDiscard = () => {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   };
 

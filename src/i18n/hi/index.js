@@ -1,9 +1,11 @@
 export { default as account } from './account.json';
 export { default as auth } from './auth.json';
+export { default as catalogue } from './catalogue.json';
 export { default as city } from './city.json';
 export { default as common } from './common.json';
 export { default as contact } from './contact.json';
 export { default as dashboard } from './dashboard.json';
+export { default as editor } from './editor.json';
 export { default as enquiries } from './enquiries.json';
 export { default as enums } from './enums.json';
 export { default as errors } from './errors.json';
