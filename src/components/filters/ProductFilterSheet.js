@@ -93,14 +93,6 @@ export const ProductFilterSheet = ({
             label={t('products.category')}
             options={getEnumOptions('category', PRODUCT_CATEGORIES)}
           />
-          {hasStoneTypeFilter(category) && (
-            <ChipField
-              name="stoneType"
-              clearable
-              label={t('products.stoneType')}
-              options={getEnumOptions('stoneType', STONE_TYPES)}
-            />
-          )}
           <ChipField
             name="color"
             clearable
@@ -120,6 +112,14 @@ export const ProductFilterSheet = ({
             upperLimit={MAX_FILTER_THICKNESS_MM}
             maxDecimals={0}
           />
+          {hasStoneTypeFilter(category) && (
+            <ChipField
+              name="stoneType"
+              clearable
+              label={t('products.stoneType')}
+              options={getEnumOptions('stoneType', STONE_TYPES)}
+            />
+          )}
         </FormScrollView>
       </FormProvider>
     </BottomSheet>

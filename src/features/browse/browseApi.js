@@ -10,15 +10,8 @@ export const browseApi = api.injectEndpoints({
       url: '/firms',
       providesTags: ['firms'],
     }),
-    getListingDetail: build.query({
-      query: ({ id }) => ({ url: `/listings/${id}` }),
-      providesTags: ['listings'],
-    }),
   }),
 });
 
-export const {
-  useGetListingDetailQuery,
-  useGetListingPagesInfiniteQuery,
-  useGetFirmPagesInfiniteQuery,
-} = browseApi;
+export const { useGetListingPagesInfiniteQuery, useGetFirmPagesInfiniteQuery } =
+  browseApi;

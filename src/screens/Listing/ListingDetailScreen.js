@@ -14,8 +14,7 @@ import {
 } from '../../components/common';
 import { sizes } from '../../constants';
 import { canEstimateCost } from '../../features/browse/costEstimate';
-import { useGetListingDetailQuery } from '../../features/browse/browseApi';
-import { useListSimilarListingsQuery } from '../../store';
+import { useGetListingQuery, useListSimilarListingsQuery } from '../../store';
 import { CostEstimate } from './CostEstimate';
 import { GalleryHeader } from './GalleryHeader';
 import { ListingBody } from './ListingBody';
@@ -63,7 +62,7 @@ const LoadedListing = ({ listing, similarQuery, onRefresh }) => {
 /** Product Detail and Service Detail. */
 export const ListingDetailScreen = ({ route }) => {
   const { listingId } = route.params;
-  const query = useGetListingDetailQuery(
+  const query = useGetListingQuery(
     { id: listingId },
     { refetchOnMountOrArgChange: true },
   );
