@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Header, QueryView, Screen } from '../../components/common';
 import { useCurrentUser } from '../../features/auth/useCurrentUser';
-import { useGetListingDetailQuery } from '../../features/browse/browseApi';
-import { useGetFirmQuery } from '../../store';
+import { useGetFirmQuery, useGetListingQuery } from '../../store';
 import { EnquiryForm } from './EnquiryForm';
 import { EnquirySkeleton } from './EnquirySkeleton';
 import { SignInPrompt } from './SignInPrompt';
@@ -11,7 +10,7 @@ export const EnquiryFormScreen = ({ route }) => {
   const { firmId, listingId } = route.params ?? {};
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const listingQuery = useGetListingDetailQuery(
+  const listingQuery = useGetListingQuery(
     { id: listingId },
     { skip: !listingId },
   );
