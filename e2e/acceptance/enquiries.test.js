@@ -106,6 +106,18 @@ describe('a buyer', () => {
     ).toBeOnTheScreen();
   });
 
+  test('has a badge for a response until the list is opened', async () => {
+    const { id } = await testApi.createEnquiry(buyer, listing);
+    await renderApp({ user: buyer });
+    await testApi.patch(`/enquiries/${id}`, seller, { reply: 'In stock.' });
+    await userEvent.press(
+      await screen.findByRole('tab', { name: 'Enquiries, 1 new' }),
+    );
+    expect(
+      await screen.findByRole('tab', { name: 'Enquiries' }),
+    ).toBeOnTheScreen();
+  });
+
   test('sees a quote with its total', async () => {
     const { id } = await testApi.createEnquiry(buyer, listing, {
       quantity: 1000,

@@ -19,7 +19,7 @@ export const colors = {
   success: '#166534',
 
   /** The second series of a chart, beside `primaryLight`. */
-  chartSecondary: '#2FAA6A',
+  chartSecondary: '#5B9DA6',
 
   backdrop: 'rgba(0, 0, 0, 0.5)',
   imageOverlay: 'rgba(0, 0, 0, 0.68)',

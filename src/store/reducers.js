@@ -1,6 +1,7 @@
 import { listingDraftsSlice } from '../features/catalogue/listingDraftsSlice';
 import { citySlice } from '../features/city/citySlice';
 import { contactQueueSlice } from '../features/contact/contactQueueSlice';
+import { seenResponsesSlice } from '../features/enquiries/seenResponsesSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
 import { shortlistSlice } from '../features/shortlist/shortlistSlice';
@@ -15,6 +16,7 @@ export const deviceReducers = {
 export const privateReducers = {
   recentSearches: recentSearchesSlice.reducer,
   contactQueue: contactQueueSlice.reducer,
+  seenResponses: seenResponsesSlice.reducer,
   shortlistChanges: shortlistSlice.reducer,
   listingDrafts: listingDraftsSlice.reducer,
 };

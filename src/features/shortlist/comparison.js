@@ -6,6 +6,7 @@ const translateValue = (enumName, value) =>
   value && i18n.t(`enums.${enumName}.${value}`);
 
 const FORMATTERS_BY_LABEL_KEY = {
+  'shortlist.seller': listing => listing.firm.name,
   'listing.stoneType': listing =>
     translateValue('stoneType', listing.stoneType),
   'listing.finish': listing => translateValue('finish', listing.finish),
@@ -18,7 +19,6 @@ const FORMATTERS_BY_LABEL_KEY = {
   'shortlist.gst': ({ gstPercent }) =>
     Number.isFinite(gstPercent) && `${gstPercent}%`,
   'listing.location': listing => getCityName(listing.city),
-  'shortlist.seller': listing => listing.firm.name,
 };
 
 const buildSpecificationRows = listings => {

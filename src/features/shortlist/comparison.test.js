@@ -15,9 +15,9 @@ describe('buildComparisonRows', () => {
       createListing(),
     ]);
     expect(rows.map(row => row.label)).toEqual([
+      'Seller',
       'Thickness',
       'Location',
-      'Seller',
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { useUnreadCount } from '../../features/enquiries/useUnreadCount';
+import { useEnquiriesBadgeCount } from '../../features/enquiries/unreadCounts';
 import { DashboardScreen } from '../../screens/Dashboard/DashboardScreen';
 import { EnquiriesScreen } from '../../screens/Enquiry/EnquiriesScreen';
 import { EnquiryDetailScreen } from '../../screens/Enquiry/EnquiryDetailScreen';
@@ -12,7 +12,7 @@ export const enquiriesScreens = [
   {
     name: ROUTES.Enquiries,
     component: EnquiriesScreen,
-    useBadgeCount: useUnreadCount,
+    useBadgeCount: useEnquiriesBadgeCount,
   },
   { name: ROUTES.EnquiryForm, component: EnquiryFormScreen },
   { name: ROUTES.EnquirySent, component: EnquirySentScreen },

@@ -45,7 +45,9 @@ export const FirmStateNotice = ({ firm }) => {
     <Notice
       tone={tone}
       title={t(`dashboard.${state}.title`)}
-      message={reason ? `${t('dashboard.reason', { reason })}\n${body}` : body}
+      message={
+        reason ? `${t('dashboard.reason', { reason })}\n\n${body}` : body
+      }
       actionLabel={onAction && t(`dashboard.${state}.action`)}
       onAction={onAction}
     />

@@ -8,16 +8,24 @@ import {
 } from '../../components/common';
 import { useCurrentUser } from '../../features/auth/useCurrentUser';
 import { useGetSentEnquiryPagesInfiniteQuery } from '../../features/enquiries/enquiriesApi';
-import { useUnreadCount } from '../../features/enquiries/useUnreadCount';
+import {
+  useMarkResponsesSeen,
+  useUnreadEnquiryCount,
+  useUnseenResponseCount,
+} from '../../features/enquiries/unreadCounts';
 import { ROUTES } from '../../navigation/routes';
 import { formatNumber, joinDetails } from '../../utils';
 import { EnquiryCard } from './EnquiryCard';
 import { ReceivedList } from './ReceivedList';
 import { SignInPrompt } from './SignInPrompt';
 
+const appendCount = (label, count) =>
+  joinDetails([label, count > 0 && formatNumber(count)]);
+
 const SentList = ({ onBrowse }) => {
   const { t } = useTranslation();
   const query = useGetSentEnquiryPagesInfiniteQuery({});
+  useMarkResponsesSeen(query.currentData);
 
   return (
     <PagedList
@@ -40,7 +48,8 @@ const SentList = ({ onBrowse }) => {
 export const EnquiriesScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const unreadCount = useUnreadCount();
+  const unreadCount = useUnreadEnquiryCount();
+  const unseenResponseCount = useUnseenResponseCount();
 
   if (!user) {
     return <SignInPrompt title={t('enquiries.title')} />;
@@ -51,12 +60,12 @@ export const EnquiriesScreen = ({ navigation, route }) => {
   const tabs = [
     {
       value: 'received',
-      label: joinDetails([
-        t('enquiries.received'),
-        unreadCount > 0 && formatNumber(unreadCount),
-      ]),
+      label: appendCount(t('enquiries.received'), unreadCount),
     },
-    { value: 'sent', label: t('enquiries.sent') },
+    {
+      value: 'sent',
+      label: appendCount(t('enquiries.sent'), unseenResponseCount),
+    },
   ];
   const header = (
     <Header title={t(user.firmId ? 'enquiries.title' : 'enquiries.mine')}>

@@ -37,7 +37,6 @@ export const EnquiryCard = ({ enquiry, isReceived = false, children }) => {
   const navigation = useNavigation();
   const title = getEnquiryTitle(enquiry);
   const details = joinDetails([
-    !isReceived && enquiry.firmName,
     formatEnquiryQuantity(enquiry),
     isReceived && enquiry.deliveryCity && getCityName(enquiry.deliveryCity),
     formatRelativeTime(enquiry.createdAt),
@@ -47,7 +46,11 @@ export const EnquiryCard = ({ enquiry, isReceived = false, children }) => {
     <Card padded={false}>
       <Touchable
         label={`${title}, ${t(getStatusKey(enquiry.status, isReceived))}`}
-        accessibilityHint={joinDetails([details, formatQuote(enquiry)])}
+        accessibilityHint={joinDetails([
+          isReceived ? enquiry.buyerName : enquiry.firmName,
+          details,
+          formatQuote(enquiry),
+        ])}
         onPress={() =>
           navigation.navigate(ROUTES.EnquiryDetail, { enquiryId: enquiry.id })
         }
@@ -57,6 +60,7 @@ export const EnquiryCard = ({ enquiry, isReceived = false, children }) => {
           thumbnailUrl={enquiry.thumbnailUrl}
           isListing={Boolean(enquiry.listingTitle)}
           title={title}
+          subtitle={!isReceived && enquiry.firmName}
           details={details}
         >
           <EnquiryStatusChip status={enquiry.status} isReceived={isReceived} />

@@ -2,7 +2,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Header, Notice } from '../../components/common';
+import { StyleSheet } from 'react-native';
+import { Card, Divider, Header, Text } from '../../components/common';
 import {
   ChipField,
   CityField,
@@ -11,7 +12,7 @@ import {
   REQUIRED_CHOICE_RULES,
   TextField,
 } from '../../components/forms';
-import { limits } from '../../constants';
+import { colors, limits, spacing } from '../../constants';
 import { formatPhoneNumber } from '../../features/auth/phone';
 import { getCityName } from '../../features/city/cities';
 import { useCityId } from '../../features/city/useCityId';
@@ -70,7 +71,7 @@ export const EnquiryForm = ({ user, firm, listing }) => {
       submitLabel={t('enquiries.form.submit')}
       onSubmit={sendEnquiry}
     >
-      <Card>
+      <Card style={styles.subject}>
         <SubjectRow
           thumbnailUrl={
             listing ? listing.images[0]?.thumbnailUrl : firm.logoUrl
@@ -83,6 +84,12 @@ export const EnquiryForm = ({ user, firm, listing }) => {
               : getCityName(firm.city)
           }
         />
+        <Divider />
+        <Text variant="caption" color={colors.textSecondary}>
+          {t('enquiries.form.disclosure', {
+            phone: formatPhoneNumber(user.phone),
+          })}
+        </Text>
       </Card>
       {isNameNeeded && (
         <TextField
@@ -121,13 +128,8 @@ export const EnquiryForm = ({ user, firm, listing }) => {
           label: t(`enquiries.preference.${value}`),
         }))}
       />
-      <Notice
-        icon="eye-outline"
-        message={t('enquiries.form.disclosure', {
-          firmName: firm.name,
-          phone: formatPhoneNumber(user.phone),
-        })}
-      />
     </FormScreen>
   );
 };
+
+const styles = StyleSheet.create({ subject: { gap: spacing.sm } });

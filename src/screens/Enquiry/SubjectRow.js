@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { RemoteImage, Text } from '../../components/common';
 import { colors, radii, sizes, spacing } from '../../constants';
 
-/** What an enquiry is about: a thumbnail, `title`, a line of `details`, and `children` at the end. */
+/** What an enquiry is about: a thumbnail, `title`, optional `subtitle` and `details`, and `children` at the end. */
 export const SubjectRow = ({
   thumbnailUrl,
   isListing,
   title,
+  subtitle,
   details,
   children,
 }) => (
@@ -20,6 +21,11 @@ export const SubjectRow = ({
       <Text variant="label" numberOfLines={2}>
         {title}
       </Text>
+      {Boolean(subtitle) && (
+        <Text variant="caption" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
       {Boolean(details) && (
         <Text variant="caption" color={colors.textSecondary} numberOfLines={2}>
           {details}
