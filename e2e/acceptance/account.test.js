@@ -103,7 +103,7 @@ test("the app follows the phone's first supported language", async () => {
 
   await renderApp({ device, route: ['Account'] });
 
-  expect(await screen.findByText('मेरा अकाउंट')).toBeOnTheScreen();
+  expect(await screen.findByText('मेरा खाता')).toBeOnTheScreen();
 });
 
 test('the selected language survives a restart', async () => {
@@ -113,7 +113,7 @@ test('the selected language survives a restart', async () => {
 
   await app.restart({ route: ['Account'] });
 
-  expect(await screen.findByText('मेरा अकाउंट')).toBeOnTheScreen();
+  expect(await screen.findByText('मेरा खाता')).toBeOnTheScreen();
 });
 
 test('the grievance page names the contact address', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { navigate, renderApp, testApi } from '../support';
+import { pressButton } from '../support/actions';
 
 const OFFLINE_BANNER = /You're offline/;
 
@@ -16,6 +17,18 @@ const viewNewListing = async () => {
   await screen.findByRole('heading', { name: listing.title });
   return { app, listing, route };
 };
+
+test('check 12: offline, a viewed product opens and Enquire is disabled', async () => {
+  const { app, listing, route } = await viewNewListing();
+  await pressButton('Back');
+
+  await app.setOnline(false);
+  await navigate(...route);
+
+  await screen.findByRole('heading', { name: listing.title });
+  expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Enquire' })).toBeDisabled();
+});
 
 test('a viewed product opens offline after a restart', async () => {
   const { app, listing, route } = await viewNewListing();
