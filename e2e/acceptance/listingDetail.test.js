@@ -69,3 +69,14 @@ test('the estimate warns when the quantity exceeds the stock', async () => {
     await screen.findByText(/lists only 1,000 sq ft in stock/),
   ).toBeOnTheScreen();
 });
+
+test('the estimate fills in the enquiry', async () => {
+  await openListing({ user: await testApi.createUser() });
+  await estimateArea('1200');
+
+  await pressButton('Enquire for this quantity');
+
+  expect(
+    await screen.findByDisplayValue(/I need about 1,320 sq ft of/),
+  ).toBeOnTheScreen();
+});

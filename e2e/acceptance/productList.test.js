@@ -48,7 +48,7 @@ test("check 6: filtering by city and Granite shows only that city's granite", as
   const otherCityGranite = await testApi.createListing(
     await testApi.createSeller({ city: 'patna' }),
   );
-  await renderApp({ route: ['ProductList'] });
+  await openProductsIn('Imphal');
 
   await pressButton('Filters');
   await pressButton('City');
@@ -89,7 +89,7 @@ test.each([
 );
 
 test('a maximum below the minimum is refused', async () => {
-  await renderApp({ route: ['ProductList'] });
+  await openProductsIn('Imphal');
 
   await pressButton('Filters');
   await userEvent.paste(screen.getByLabelText('Price per sq ft, Min'), '200');

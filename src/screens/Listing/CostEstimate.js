@@ -13,6 +13,7 @@ import {
 import { createNumberRules, NumberField } from '../../components/forms';
 import { BottomSheet } from '../../components/modals';
 import { spacing } from '../../constants';
+import { useCurrentUser } from '../../features/auth/useCurrentUser';
 import { useRequireSignIn } from '../../features/auth/useRequireSignIn';
 import {
   DEFAULT_WASTAGE_PERCENT,
@@ -36,6 +37,7 @@ export const CostEstimate = ({ listing }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
+  const isOwnListing = useCurrentUser()?.firmId === listing.firm.id;
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm({
     mode: 'onChange',
@@ -63,7 +65,7 @@ export const CostEstimate = ({ listing }) => {
     );
   };
 
-  const footer = (
+  const footer = !isOwnListing && (
     <>
       <OfflineHint />
       <Button

@@ -88,7 +88,7 @@ const DeliveryNote = ({ firm }) => {
 
 /**
  * A listing as buyers see it, for a scroll view without padding. `listing` has the shape of
- * GET /listings/{id}. `isPreview` disables its links; `children` follow the specifications.
+ * GET /listings/{id}. `isPreview` disables its links; `children` follow the firm.
  */
 export const ListingBody = ({
   listing,
@@ -137,11 +137,11 @@ export const ListingBody = ({
           <DeliveryNote firm={listing.firm} />
         </View>
         <FirmCard firm={listing.firm} disabled={isPreview} />
+        {children}
         <DetailTable
           title={t(isService ? 'listing.details' : 'listing.specifications')}
           rows={getSpecificationRows(listing, t)}
         />
-        {children}
         <TextCard
           title={t(isService ? 'listing.aboutService' : 'listing.about')}
           text={listing.description}
