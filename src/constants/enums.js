@@ -76,6 +76,14 @@ export const FIRM_TYPES = [
   'service_provider',
 ];
 
+export const REPORT_REASONS = [
+  'inaccurate',
+  'inappropriate',
+  'misleading',
+  'policy_violation',
+  'other',
+];
+
 export const GST_STATE_CODES =
   '01 02 03 04 05 06 07 08 09 10 11 12 13 14 15 16 17 18 19 20 21 22 23 24 26 27 29 30 31 32 33 34 35 36 37 38 97'.split(
     ' ',

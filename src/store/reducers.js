@@ -2,6 +2,7 @@ import { listingDraftsSlice } from '../features/catalogue/listingDraftsSlice';
 import { citySlice } from '../features/city/citySlice';
 import { contactQueueSlice } from '../features/contact/contactQueueSlice';
 import { seenResponsesSlice } from '../features/enquiries/seenResponsesSlice';
+import { onboardingSlice } from '../features/firms/onboardingSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
 import { shortlistSlice } from '../features/shortlist/shortlistSlice';
@@ -19,4 +20,5 @@ export const privateReducers = {
   seenResponses: seenResponsesSlice.reducer,
   shortlistChanges: shortlistSlice.reducer,
   listingDrafts: listingDraftsSlice.reducer,
+  onboarding: onboardingSlice.reducer,
 };

@@ -3,6 +3,7 @@
 mod firms;
 mod images;
 mod listings;
+mod reports;
 mod templates;
 
 use rand::SeedableRng;
@@ -38,6 +39,7 @@ pub async fn seed_if_empty(state: &AppState) -> anyhow::Result<()> {
     sqlx::raw_sql(include_str!("activity.sql"))
         .execute(&mut *transaction)
         .await?;
+    reports::insert_reports(&mut transaction).await?;
     transaction.commit().await?;
     Ok(())
 }

@@ -40,7 +40,7 @@ pub struct NewFirm {
 }
 
 /// An absent field keeps its value; null clears an optional one.
-#[derive(Default, Deserialize, Validate, ToSchema)]
+#[derive(Default, PartialEq, Deserialize, Validate, ToSchema)]
 #[serde(default, rename_all = "camelCase")]
 pub struct FirmChanges {
     #[validate(length(min = 2, max = 100))]
@@ -106,6 +106,15 @@ impl NewFirm {
 }
 
 impl FirmChanges {
+    /// Returns true if only the SMS switch is set, which neither resubmits nor clears a rejection.
+    pub fn is_settings_only(&self) -> bool {
+        let settings = Self {
+            sms_alerts_enabled: self.sms_alerts_enabled,
+            ..Self::default()
+        };
+        self.sms_alerts_enabled.is_some() && *self == settings
+    }
+
     pub fn apply_to(self, firm: &mut FirmRecord) {
         if let Some(name) = self.name {
             firm.name = collapse_whitespace(&name);

@@ -118,10 +118,11 @@ async fn update_firm(
     let mut transaction = state.pool.begin().await?;
     let FirmAccess(mut firm) = lock_own_firm(&mut transaction, &user).await?;
     let previous_status = firm.get_status();
+    let is_profile_edit = !changes.is_settings_only();
     changes.apply_to(&mut firm);
     check_images(&mut transaction, &firm).await?;
 
-    let is_submitted = update_review_status(&mut firm);
+    let is_submitted = is_profile_edit && update_review_status(&mut firm);
     let firm = queries::update_firm(&mut transaction, &firm).await?;
     sync_reservations(&mut transaction, &firm).await?;
 

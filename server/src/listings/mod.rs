@@ -2,7 +2,7 @@
 
 pub mod attributes;
 pub mod catalogue;
-mod content;
+pub mod content;
 mod detail;
 pub mod model;
 pub mod queries;

@@ -1,6 +1,7 @@
 import cities from '../../assets/cities.json';
+import { GST_STATE_CODES } from '../../constants';
 import { i18n } from '../../i18n';
-import { normalizeSearchText } from '../../utils';
+import { getEnumOptions, normalizeSearchText } from '../../utils';
 
 const EARTH_RADIUS_KM = 6371;
 const MAX_MATCH_DISTANCE_KM = 200;
@@ -36,6 +37,12 @@ export const getCityOption = city => ({
     .filter(Boolean)
     .join(', '),
 });
+
+/** The states and union territories in alphabetical order. */
+export const getStateOptions = () =>
+  getEnumOptions('state', GST_STATE_CODES).sort((first, second) =>
+    first.label.localeCompare(second.label, i18n.language),
+  );
 
 // Ordered from the best match to the weakest.
 const NAME_MATCHERS = [

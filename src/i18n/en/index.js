@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as admin } from './admin.json';
 export { default as auth } from './auth.json';
 export { default as catalogue } from './catalogue.json';
 export { default as city } from './city.json';
@@ -14,6 +15,8 @@ export { default as home } from './home.json';
 export { default as listing } from './listing.json';
 export { default as media } from './media.json';
 export { default as products } from './products.json';
+export { default as profile } from './profile.json';
 export { default as search } from './search.json';
 export { default as services } from './services.json';
 export { default as shortlist } from './shortlist.json';
+export { default as trust } from './trust.json';

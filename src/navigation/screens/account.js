@@ -3,6 +3,7 @@ import { DeleteAccountScreen } from '../../screens/Account/DeleteAccountScreen';
 import { LegalDocumentScreen } from '../../screens/Account/LegalDocumentScreen';
 import { SignInScreen } from '../../screens/Auth/SignInScreen';
 import { VerifyCodeScreen } from '../../screens/Auth/VerifyCodeScreen';
+import { BlockedListScreen } from '../../screens/Account/BlockedListScreen';
 import { ROUTES } from '../routes';
 
 export const accountScreens = [
@@ -11,4 +12,5 @@ export const accountScreens = [
   { name: ROUTES.LegalDocument, component: LegalDocumentScreen },
   { name: ROUTES.SignIn, component: SignInScreen },
   { name: ROUTES.VerifyCode, component: VerifyCodeScreen },
+  { name: ROUTES.BlockedList, component: BlockedListScreen },
 ];

@@ -1,5 +1,7 @@
 import { ROUTES } from '../../navigation/routes';
 
+const isModerator = user => Boolean(user?.roles.includes('moderator'));
+
 /**
  * The links to other areas, in groups. `titleKey` is a translation key. A link
  * with `isVisible(user)` shows only when that returns true; `user` may be null.
@@ -21,6 +23,12 @@ export const ACCOUNT_LINKS = {
       icon: 'heart-outline',
       route: ROUTES.Shortlist,
     },
+    {
+      titleKey: 'trust.blockedList.title',
+      icon: 'cancel',
+      route: ROUTES.BlockedList,
+      isVisible: Boolean,
+    },
   ],
 
   business: [
@@ -30,7 +38,33 @@ export const ACCOUNT_LINKS = {
       route: ROUTES.SellerDashboard,
       isVisible: user => Boolean(user?.firmId),
     },
+    {
+      titleKey: 'profile.becomeSeller',
+      icon: 'store-plus-outline',
+      route: ROUTES.SellerOnboarding,
+      requiresSignIn: true,
+      isVisible: user => !user?.firmId,
+    },
   ],
 
-  moderation: [],
+  moderation: [
+    {
+      titleKey: 'admin.verifications.title',
+      icon: 'check-decagram-outline',
+      route: ROUTES.AdminVerifications,
+      isVisible: isModerator,
+    },
+    {
+      titleKey: 'admin.reports.title',
+      icon: 'flag-outline',
+      route: ROUTES.AdminReports,
+      isVisible: isModerator,
+    },
+    {
+      titleKey: 'admin.auditLog.title',
+      icon: 'history',
+      route: ROUTES.AdminAuditLog,
+      isVisible: isModerator,
+    },
+  ],
 };

@@ -12,6 +12,7 @@ import {
   Screen,
   usePullToRefresh,
 } from '../../components/common';
+import { TrustActions } from '../../components/trust';
 import { sizes } from '../../constants';
 import { canEstimateCost } from '../../features/browse/costEstimate';
 import { useGetListingQuery, useListSimilarListingsQuery } from '../../store';
@@ -53,6 +54,7 @@ const LoadedListing = ({ listing, similarQuery, onRefresh }) => {
         <ListingBody listing={listing}>
           {canEstimateCost(listing) && <CostEstimate listing={listing} />}
         </ListingBody>
+        <TrustActions firmId={listing.firm.id} listingId={listing.id} />
         {listing.kind === 'product' && <SimilarProducts query={similarQuery} />}
       </ScrollView>
     </Screen>

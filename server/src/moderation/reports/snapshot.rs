@@ -10,6 +10,7 @@ use uuid::Uuid;
 use super::model::ReportTargetType;
 use crate::ids::FirmId;
 use crate::listings::attributes::PriceUnit;
+use crate::listings::content::Spec;
 
 #[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -31,12 +32,6 @@ pub struct Target {
     pub firm_id: FirmId,
     pub snapshot: Snapshot,
     pub image_keys: Vec<String>,
-}
-
-#[derive(Debug, Deserialize)]
-struct SpecificationRow {
-    key: String,
-    value: String,
 }
 
 /// Returns the target as buyers see it now, or `None` if they cannot see it.
@@ -82,7 +77,7 @@ async fn find_listing_target(
 ) -> sqlx::Result<Option<Target>> {
     sqlx::query!(
         r#"SELECT firm_id AS "firm_id!", firm_name AS "firm_name!", title AS "title!", city AS "city!",
-                  description AS "description!", specs AS "specs!: Json<Vec<SpecificationRow>>",
+                  description AS "description!", specs AS "specs!: Json<Vec<Spec>>",
                   price_min, price_max, price_unit, image_keys AS "image_keys!"
            FROM visible_listings WHERE id = $1"#,
         listing_id,

@@ -111,6 +111,22 @@ async fn editing_a_rejected_firm_resubmits_it() {
 }
 
 #[actix_web::test]
+async fn the_sms_switch_does_not_resubmit_a_rejected_firm() {
+    let app = TestApp::start().await;
+    let seller = app.create_pending_seller().await;
+    let moderator = app.create_moderator().await;
+    moderator
+        .reject_firm(&seller, "Wrong address")
+        .await
+        .expect_status(200);
+    let firm = seller
+        .update_firm(json!({ "smsAlertsEnabled": false }))
+        .await
+        .expect_status(200);
+    assert_eq!(firm["status"], "rejected");
+}
+
+#[actix_web::test]
 async fn another_seller_cannot_edit_the_firm() {
     let app = TestApp::start().await;
     let path = format!("/firms/{}", app.create_seller().await.firm_id);

@@ -1,3 +1,4 @@
+mod anonymization;
 mod audit_log;
 mod queue;
 mod reports;
