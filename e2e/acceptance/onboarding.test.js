@@ -144,13 +144,7 @@ describe('Edit Profile', () => {
 
   test('a rejected firm shows the reason and can be submitted again', async () => {
     const seller = await testApi.createPendingSeller();
-    await testApi.post(
-      `/admin/verifications/${seller.firm.id}/reject`,
-      await testApi.getDevSession('moderator'),
-      {
-        reason: 'The address is incomplete',
-      },
-    );
+    await testApi.rejectFirm(seller.firm, 'The address is incomplete');
     await renderApp({ user: seller, route: ['EditProfile'] });
 
     await screen.findByText('The address is incomplete');

@@ -43,13 +43,7 @@ const createBlockingBuyer = async api => {
 
 const createRejectedSeller = async api => {
   const seller = await api.createPendingSeller();
-  await api.post(
-    `/admin/verifications/${seller.firm.id}/reject`,
-    await api.getDevSession('moderator'),
-    {
-      reason: "The name doesn't match the GSTIN",
-    },
-  );
+  await api.rejectFirm(seller.firm, "The name doesn't match the GSTIN");
   return seller;
 };
 

@@ -3,9 +3,9 @@ use serde_json::{Value, json};
 use crate::support::{ApiClient, ApiResponse, Seller, TestApp};
 
 async fn send_enquiry(buyer: &ApiClient, seller: &Seller) -> ApiResponse {
-    let body =
-        json!({ "firmId": seller.firm_id, "message": "Please share your best rate for Pune." });
-    buyer.post("/enquiries", body).await
+    buyer
+        .send_enquiry(json!({ "firmId": seller.firm_id }))
+        .await
 }
 
 async fn block_firm(buyer: &ApiClient, seller: &Seller) -> Value {

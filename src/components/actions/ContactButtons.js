@@ -7,6 +7,7 @@ import { useRequireSignIn } from '../../features/auth/useRequireSignIn';
 import { useFirmContact } from '../../features/contact/useFirmContact';
 import { ROUTES } from '../../navigation/routes';
 import { Button, OfflineHint } from '../common';
+import { BlockGuard } from '../trust';
 
 /** Below this width, in points at the default text size, three labels do not fit side by side. */
 const MIN_LABELLED_WIDTH = 350;
@@ -57,7 +58,7 @@ export const ContactButtons = ({ firm, listing }) => {
     return <OwnerButton listing={listing} />;
   }
   return (
-    <>
+    <BlockGuard firmId={firm.id}>
       <OfflineHint message={t('contact.offline')} />
       <View style={styles.row}>
         <Button
@@ -81,7 +82,7 @@ export const ContactButtons = ({ firm, listing }) => {
           style={[styles.button, styles.enquire]}
         />
       </View>
-    </>
+    </BlockGuard>
   );
 };
 

@@ -1,4 +1,4 @@
-export * from './BlockDialog';
+export * from './BlockBuyerButton';
 export * from './BlockGuard';
 export * from './StateMismatchNotice';
 export * from './TrustActions';

@@ -10,7 +10,7 @@ import { useIsForeground } from './useIsForeground';
 const TAGS_BY_EVENT = {
   'enquiry:new': ['enquiries'],
   'enquiry:status': ['enquiries'],
-  'firm:status': ['account', 'myFirm'],
+  'firm:status': ['account', 'myFirm', 'listings', 'dashboard'],
   'preview:update': [],
 };
 const EVENT_TAGS = Object.values(TAGS_BY_EVENT).flat();

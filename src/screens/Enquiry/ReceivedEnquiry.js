@@ -12,6 +12,7 @@ import {
   ScreenScrollView,
 } from '../../components/common';
 import { showErrorToast } from '../../components/modals';
+import { BlockBuyerButton } from '../../components/trust';
 import { formatPhoneNumber } from '../../features/auth/phone';
 import { useIsOnline } from '../../features/connectivity/useIsOnline';
 import { getBuyerName } from '../../features/enquiries/enquiryText';
@@ -67,7 +68,12 @@ export const ReceivedEnquiry = ({ enquiry, refreshControl }) => {
 
   return (
     <Screen
-      header={<Header title={t('enquiries.detailTitle')} />}
+      header={
+        <Header
+          title={t('enquiries.detailTitle')}
+          actions={<BlockBuyerButton enquiryId={id} />}
+        />
+      }
       footer={footer}
     >
       <ScreenScrollView refreshControl={refreshControl}>

@@ -13,6 +13,7 @@ import {
   SkeletonGroup,
   StateView,
 } from '../../components/common';
+import { TrustActions } from '../../components/trust';
 import { radii, sizes, spacing } from '../../constants';
 import { useGetListingPagesInfiniteQuery } from '../../features/browse/browseApi';
 import { ROUTES } from '../../navigation/routes';
@@ -65,7 +66,12 @@ export const FirmProfileScreen = ({ navigation, route }) => {
         <Header
           title={t('firms.profileTitle')}
           actions={
-            loadedFirm && <ShareButton variant="header" firm={loadedFirm} />
+            loadedFirm && (
+              <>
+                <ShareButton variant="header" firm={loadedFirm} />
+                <TrustActions firmId={firmId} inHeader />
+              </>
+            )
           }
         />
       }

@@ -3,6 +3,7 @@ mod audit_log;
 mod queue;
 mod reports;
 mod resolution;
+mod takedown;
 mod verifications;
 
 use serde_json::json;

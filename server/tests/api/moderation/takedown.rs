@@ -1,0 +1,147 @@
+//! A sanction takes effect at once on every route through which buyers reach its target.
+
+use serde_json::json;
+
+use super::Market;
+use crate::support::ApiClient;
+
+const LISTING_LIST_PATHS: [&str; 4] = [
+    "/listings",
+    "/listings?q=makrana",
+    "/search?tab=products&q=makrana",
+    "/me/shortlist",
+];
+const FIRM_LIST_PATHS: [&str; 2] = ["/firms", "/search?tab=firms&q=aravali"];
+
+/// The routes that show one target to a buyer.
+struct Exposure {
+    buyer: ApiClient,
+    list_paths: Vec<String>,
+    detail_paths: Vec<String>,
+}
+
+impl Exposure {
+    async fn of_listing(market: &Market) -> Self {
+        let buyer = market.app.create_buyer().await;
+        let changes = json!({ "addedIds": [market.listing_id] });
+        buyer
+            .patch("/me/shortlist", changes)
+            .await
+            .expect_status(200);
+        let listing = buyer
+            .get(&market.get_listing_path())
+            .await
+            .expect_status(200);
+        let mut list_paths = LISTING_LIST_PATHS.map(String::from).to_vec();
+        list_paths.push(format!("/listing-cards?ids={}", market.listing_id));
+        let detail_paths = vec![
+            market.get_listing_path(),
+            format!("/l/{}", market.listing_id),
+            listing["images"][0]["url"].as_str().unwrap().into(),
+            listing["images"][0]["thumbnailUrl"]
+                .as_str()
+                .unwrap()
+                .into(),
+        ];
+        Self {
+            buyer,
+            list_paths,
+            detail_paths,
+        }
+    }
+
+    async fn of_firm(market: &Market) -> Self {
+        let logo_key = market.seller.client.upload_image("logo").await;
+        market
+            .seller
+            .update_firm(json!({ "logoKey": logo_key }))
+            .await
+            .expect_status(200);
+        Self {
+            buyer: market.app.create_buyer().await,
+            list_paths: FIRM_LIST_PATHS.map(String::from).to_vec(),
+            detail_paths: vec![
+                format!("/firms/{}", market.seller.firm_id),
+                format!("/f/{}", market.seller.firm_id),
+                format!("/media/{logo_key}"),
+            ],
+        }
+    }
+
+    async fn assert_visibility(&self, is_visible: bool) {
+        for path in &self.list_paths {
+            let page = self.buyer.get(path).await.expect_status(200);
+            assert_eq!(page["items"] != json!([]), is_visible, "{path}");
+        }
+        for path in &self.detail_paths {
+            let expected_status = if is_visible { 200 } else { 404 };
+            assert_eq!(self.buyer.get(path).await.status, expected_status, "{path}");
+        }
+    }
+
+    async fn assert_withdrawn_until_undone(&self, market: &Market, action: &str) {
+        self.assert_visibility(true).await;
+        let resolved_report = market.apply_action(action).await;
+        self.assert_visibility(false).await;
+        market
+            .moderator
+            .undo_resolution(&resolved_report)
+            .await
+            .expect_status(204);
+        self.assert_visibility(true).await;
+    }
+}
+
+#[actix_web::test]
+async fn hiding_withdraws_the_listing_everywhere() {
+    let market = Market::start().await;
+    let exposure = Exposure::of_listing(&market).await;
+    exposure
+        .assert_withdrawn_until_undone(&market, "hide_listing")
+        .await;
+}
+
+#[actix_web::test]
+async fn suspending_withdraws_the_listing_everywhere() {
+    let market = Market::start().await;
+    let exposure = Exposure::of_listing(&market).await;
+    exposure
+        .assert_withdrawn_until_undone(&market, "suspend_firm")
+        .await;
+}
+
+#[actix_web::test]
+async fn suspending_withdraws_the_firm_everywhere() {
+    let market = Market::start().await;
+    let exposure = Exposure::of_firm(&market).await;
+    exposure
+        .assert_withdrawn_until_undone(&market, "suspend_firm")
+        .await;
+}
+
+#[actix_web::test]
+async fn a_hidden_listing_takes_no_enquiries() {
+    let market = Market::start().await;
+    market.apply_action("hide_listing").await;
+    let buyer = market.app.create_buyer().await;
+    let response = buyer
+        .send_enquiry(json!({ "listingId": market.listing_id }))
+        .await;
+    response.assert_error(404, "not_found");
+}
+
+#[actix_web::test]
+async fn a_suspended_firm_takes_no_enquiries() {
+    let market = Market::start().await;
+    market.apply_action("suspend_firm").await;
+    let buyer = market.app.create_buyer().await;
+    for target in [
+        json!({ "listingId": market.listing_id }),
+        json!({ "firmId": market.seller.firm_id }),
+    ] {
+        buyer
+            .send_enquiry(target)
+            .await
+            .assert_error(404, "not_found");
+    }
+}
