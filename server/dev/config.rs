@@ -25,6 +25,7 @@ pub fn create_dev_config(database_url: &str, server: ServerSettings) -> anyhow::
             codes_per_day: i32::MAX,
             contact_events_per_ip_per_day: i32::MAX,
         },
+        preview_timeout: shila_server::previews::GENERATION_TIMEOUT,
         sms_templates: Default::default(),
         app_links: Default::default(),
     })

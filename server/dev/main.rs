@@ -1,6 +1,7 @@
 //! The dev entry point: the production application with stand-ins, seed data and `/dev` routes.
 
 mod config;
+mod previews;
 mod routes;
 mod seed;
 mod stand_ins;
@@ -28,6 +29,8 @@ struct Arguments {
     database_url: String,
     #[arg(long, env, default_value = concat!(env!("CARGO_MANIFEST_DIR"), "/.cache/media"))]
     media_directory: PathBuf,
+    #[command(flatten)]
+    previews: previews::PreviewArguments,
     /// Drop the database and exit.
     #[arg(long)]
     drop_database: bool,
@@ -66,9 +69,11 @@ async fn serve_api(arguments: Arguments) -> anyhow::Result<()> {
     let dependencies = Dependencies {
         sms_sender: sms_sender.clone(),
         mailer: mailer.clone(),
+        preview_generator: arguments.previews.create_generator()?,
         store: storage::open_local_store(&arguments.media_directory)?,
     };
-    let config = config::create_dev_config(&arguments.database_url, read_variables("")?)?;
+    let mut config = config::create_dev_config(&arguments.database_url, read_variables("")?)?;
+    config.preview_timeout = arguments.previews.get_timeout();
     let state = Data::new(AppState::new(config, dependencies)?);
     seed::seed_if_empty(&state)
         .await

@@ -18,11 +18,12 @@ use crate::{jobs, realtime, routes};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 25;
 
-/// The HTTP server, the job worker and the socket relay of one instance.
+/// The HTTP server, the job workers and the socket relay of one instance.
 pub struct Application {
     address: SocketAddr,
     server: Server,
     worker: Worker,
+    render_worker: Worker,
     relay: Relay,
     rate_limits: RateLimits,
     shutdown: CancellationToken,
@@ -45,6 +46,9 @@ impl Application {
         let worker = jobs::create_worker(state.clone(), shutdown.clone())
             .await
             .context("cannot start the job worker on DATABASE_URL")?;
+        let render_worker = jobs::create_render_worker(state.clone(), shutdown.clone())
+            .await
+            .context("cannot start the render worker on DATABASE_URL")?;
         let (socket_service, relay) = realtime::start(state.clone()).await?;
         let socket_service = Data::new(socket_service);
         let rate_limits = RateLimits::new(&state.config)?;
@@ -65,6 +69,7 @@ impl Application {
             address,
             server,
             worker,
+            render_worker,
             relay,
             rate_limits,
             shutdown,
@@ -94,6 +99,12 @@ impl Application {
             self.relay.run(&self.shutdown),
             async { self.server.await.context("the HTTP server failed") },
             async { self.worker.run().await.context("the job worker failed") },
+            async {
+                self.render_worker
+                    .run()
+                    .await
+                    .context("the render worker failed")
+            },
         )?;
         Ok(())
     }

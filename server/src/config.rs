@@ -2,6 +2,7 @@
 
 use std::net::{IpAddr, Ipv4Addr};
 use std::num::NonZeroUsize;
+use std::time::Duration;
 
 use anyhow::{anyhow, ensure};
 use ipnet::IpNet;
@@ -22,6 +23,7 @@ pub struct Config {
     pub operator: Operator,
     pub server: ServerSettings,
     pub limits: Limits,
+    pub preview_timeout: Duration,
     pub sms_templates: crate::sms::SmsTemplates,
     pub app_links: crate::share::AppLinks,
 }
@@ -106,6 +108,7 @@ impl Config {
             operator: read_variables("OPERATOR_")?,
             server: read_variables("")?,
             limits: read_variables("LIMIT_")?,
+            preview_timeout: crate::previews::GENERATION_TIMEOUT,
             sms_templates,
             app_links: read_variables("APP_")?,
         })

@@ -19,6 +19,7 @@ define_ids!(
     ListingId,
     PreviewId,
     ReportId,
+    RoomId,
     SessionId,
     UserId,
 );

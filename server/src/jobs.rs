@@ -14,6 +14,8 @@ use crate::state::AppState;
 
 const SCHEMA: &str = "graphile_worker";
 const CONCURRENCY: usize = 4;
+/// Each render uses every core and a few hundred megabytes.
+const RENDER_CONCURRENCY: usize = 2;
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(2);
 /// A worker silent for this long is dead, and its jobs run again. Well under a preview's timeout.
 const DEAD_WORKER_THRESHOLD: Duration = Duration::from_secs(10);
@@ -48,25 +50,40 @@ impl JobQueue {
 pub fn get_state(context: &WorkerContext) -> &Data<AppState> {
     context
         .get_ext()
-        .expect("create_worker registers AppState as an extension")
+        .expect("create_options registers AppState as an extension")
 }
 
 pub async fn create_worker(
     state: Data<AppState>,
     shutdown: CancellationToken,
 ) -> anyhow::Result<Worker> {
-    let options = WorkerOptions::default()
+    let options = create_options(state, shutdown).concurrency(CONCURRENCY);
+    Ok(register_jobs(options)?.init().await?)
+}
+
+/// Renders have a worker of their own, so that a backlog of them delays no other job.
+pub async fn create_render_worker(
+    state: Data<AppState>,
+    shutdown: CancellationToken,
+) -> anyhow::Result<Worker> {
+    let options = create_options(state, shutdown)
+        .concurrency(RENDER_CONCURRENCY)
+        .shutdown_interrupted_job_retry_delay(Duration::ZERO)
+        .define_job::<crate::previews::jobs::GeneratePreview>();
+    Ok(options.init().await?)
+}
+
+fn create_options(state: Data<AppState>, shutdown: CancellationToken) -> WorkerOptions {
+    WorkerOptions::default()
         .pg_pool(state.pool.clone())
         .schema(SCHEMA)
-        .concurrency(CONCURRENCY)
         .heartbeat_interval(HEARTBEAT_INTERVAL)
         .sweep_interval(HEARTBEAT_INTERVAL)
         .sweep_threshold(DEAD_WORKER_THRESHOLD)
         .recovery_delay(Duration::ZERO)
         .listen_os_shutdown_signals(false)
         .shutdown_signal(shutdown.cancelled_owned())
-        .add_extension(state);
-    Ok(register_jobs(options)?.init().await?)
+        .add_extension(state)
 }
 
 fn register_jobs(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
@@ -77,6 +94,11 @@ fn register_jobs(options: WorkerOptions) -> anyhow::Result<WorkerOptions> {
         .define_job::<crate::mail::SendModeratorMail>()
         .define_job::<crate::media::cleanup::DeleteObjects>()
         .define_job::<crate::media::cleanup::DeleteUnusedFiles>()
+        .define_job::<crate::previews::cleanup::DeleteExpiredPreviews>()
+        .define_job::<crate::previews::jobs::ExpirePreview>()
+        .with_cron(Cron::hourly_at::<
+            crate::previews::cleanup::DeleteExpiredPreviews,
+        >(25)?)
         .with_cron(Cron::hourly_at::<crate::media::cleanup::DeleteUnusedFiles>(
             40,
         )?)

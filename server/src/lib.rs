@@ -27,6 +27,7 @@ pub mod moderation;
 pub mod openapi;
 pub mod pagination;
 pub mod phone;
+pub mod previews;
 pub mod process;
 pub mod quota;
 pub mod realtime;

@@ -10,6 +10,7 @@ use shila_server::accounts::queries::{find_or_create_user, set_moderator_role};
 use shila_server::config::read_variables;
 use shila_server::mail::SmtpMailer;
 use shila_server::phone::MobileNumber;
+use shila_server::previews::FloorRenderer;
 use shila_server::sms::KannelSmsSender;
 use shila_server::{
     AppState, Application, Config, Dependencies, database, metrics, process, storage,
@@ -65,6 +66,7 @@ async fn serve_api() -> anyhow::Result<()> {
     let dependencies = Dependencies {
         sms_sender: Arc::new(KannelSmsSender::new(read_variables("KANNEL_")?)?),
         mailer: Arc::new(SmtpMailer::new(read_variables("SMTP_")?)?),
+        preview_generator: Arc::new(load_floor_renderer()?),
         store: storage::open_store(read_variables("MEDIA_")?)?,
     };
     let state = Data::new(AppState::new(config, dependencies)?);
@@ -75,6 +77,13 @@ async fn serve_api() -> anyhow::Result<()> {
     application
         .run_until(process::wait_for_shutdown_signal()?)
         .await
+}
+
+fn load_floor_renderer() -> anyhow::Result<FloorRenderer> {
+    let model_path = std::env::var_os("FLOOR_MODEL_PATH")
+        .filter(|path| !path.is_empty())
+        .context("FLOOR_MODEL_PATH is not set")?;
+    FloorRenderer::with_model(model_path.as_ref())
 }
 
 async fn change_moderator_role(phone: String, is_moderator: bool) -> anyhow::Result<()> {

@@ -17,6 +17,7 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::listings::catalogue::routes::configure(config);
     crate::listings::routes::configure(config);
     crate::media::routes::configure(config);
+    crate::previews::routes::configure(config);
     crate::realtime::bridge::configure(config);
     crate::search::routes::configure(config);
     crate::share::routes::configure(config);

@@ -10,12 +10,14 @@ use crate::config::Config;
 use crate::jobs::JobQueue;
 use crate::keys::Keys;
 use crate::mail::Mailer;
+use crate::previews::PreviewGenerator;
 use crate::sms::SmsSender;
 
 /// The outside systems, chosen by the entry point.
 pub struct Dependencies {
     pub sms_sender: Arc<dyn SmsSender>,
     pub mailer: Arc<dyn Mailer>,
+    pub preview_generator: Arc<dyn PreviewGenerator>,
     pub store: Arc<dyn ObjectStore>,
 }
 
@@ -29,6 +31,7 @@ pub struct AppState {
     pub code_hasher: CodeHasher,
     pub sms_sender: Arc<dyn SmsSender>,
     pub mailer: Arc<dyn Mailer>,
+    pub preview_generator: Arc<dyn PreviewGenerator>,
     pub store: Arc<dyn ObjectStore>,
 }
 
@@ -42,6 +45,7 @@ impl AppState {
             code_hasher: CodeHasher::new(keys.derive_key("code pepper")),
             sms_sender: dependencies.sms_sender,
             mailer: dependencies.mailer,
+            preview_generator: dependencies.preview_generator,
             store: dependencies.store,
             config,
             pool,

@@ -3,10 +3,12 @@
 //! The image libraries are generic, so their code is compiled in the calling crate. This crate is
 //! optimized in the dev profile too, which the server crate is not.
 
+mod collage;
 mod decode;
 mod encode;
 mod resize;
 
+pub use collage::compose_collage;
 pub use decode::decode_image;
 pub use encode::{encode_jpeg, encode_png, encode_thumbnail};
 

@@ -7,7 +7,7 @@ use sqlx::PgConnection;
 use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::state::AppState;
-use crate::{jobs, media, moderation, realtime};
+use crate::{jobs, media, moderation, previews, realtime};
 
 pub async fn delete_account(
     state: &AppState,
@@ -17,6 +17,7 @@ pub async fn delete_account(
     clear_user(connection, user_id).await?;
     close_firm(connection, user_id).await?;
     moderation::anonymize_user(connection, user_id).await?;
+    previews::cleanup::delete_user_previews(connection, user_id).await?;
     media::cleanup::delete_user_files(state, connection, user_id).await?;
     realtime::disconnect_user(&mut *connection, user_id).await?;
     state

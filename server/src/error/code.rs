@@ -73,7 +73,11 @@ pub enum ErrorCode {
     OwnFirmReview,
     ReportLimit,
     SubmissionChanged,
+
     // Previews
+    PreviewAdjustmentLimit,
+    PreviewLimit,
+    PreviewNotReady,
 }
 
 impl ErrorCode {
@@ -151,6 +155,9 @@ impl ErrorCode {
             Self::SubmissionChanged => (Status::CONFLICT, "The seller has changed the name or GSTIN. Check them again."),
 
             // Previews
+            Self::PreviewAdjustmentLimit => (Status::CONFLICT, "You have adjusted previews too often today. Try again tomorrow."),
+            Self::PreviewLimit => (Status::CONFLICT, "You have used today's previews. You get 10 more tomorrow."),
+            Self::PreviewNotReady => (Status::CONFLICT, "This preview is not ready yet."),
         }
     }
 }

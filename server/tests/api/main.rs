@@ -17,6 +17,7 @@ mod firms;
 mod legal;
 mod listings;
 mod moderation;
+mod previews;
 mod requests;
 mod search;
 mod share;

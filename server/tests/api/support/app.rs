@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use actix_web::web::Data;
 use shila_server::config::ServerSettings;
+use shila_server::previews::FloorRenderer;
 use shila_server::{AppState, Application, Config, Dependencies, storage};
 use sqlx::PgPool;
 use tempfile::TempDir;
@@ -46,6 +47,7 @@ impl TestApp {
         let mut dependencies = Dependencies {
             sms_sender: sms_sender.clone(),
             mailer: mailer.clone(),
+            preview_generator: Arc::new(FloorRenderer::without_model()),
             store: storage::open_local_store(media_directory.path()).unwrap(),
         };
         customize(&mut config, &mut dependencies);

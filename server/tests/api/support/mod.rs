@@ -7,6 +7,7 @@ mod firms;
 pub mod listings;
 pub mod media;
 mod moderation;
+mod previews;
 mod socket;
 mod users;
 
@@ -15,6 +16,7 @@ use std::time::{Duration, Instant};
 pub use app::TestApp;
 pub use client::{ApiClient, ApiResponse};
 pub use firms::{Seller, build_firm_body, generate_gstin};
+pub use previews::get_preview_path;
 pub use socket::TestSocket;
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
