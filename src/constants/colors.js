@@ -23,6 +23,8 @@ export const colors = {
 
   backdrop: 'rgba(0, 0, 0, 0.5)',
   imageOverlay: 'rgba(0, 0, 0, 0.68)',
+  /** Marks the floor in a room photo; few floors are this colour. */
+  floorOverlay: '#1E90FF',
   viewerBackground: '#000000',
   transparent: 'transparent',
 };

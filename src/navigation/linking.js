@@ -61,6 +61,7 @@ export const linking = {
         'previewIds',
       ),
       [ROUTES.Preview]: 'previews/:previewId',
+      [ROUTES.AdjustFloor]: 'previews/:previewId/floor',
     },
   },
 };

@@ -36,6 +36,7 @@ export const ROUTES = {
   DeleteAccount: 'DeleteAccount',
   NewPreview: 'NewPreview', // {listingId?}
   Preview: 'Preview', // {previewId}
+  AdjustFloor: 'AdjustFloor', // {previewId}
   MyPreviews: 'MyPreviews',
   ComparePreviews: 'ComparePreviews', // {previewIds}
 };

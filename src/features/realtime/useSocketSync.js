@@ -11,7 +11,7 @@ const TAGS_BY_EVENT = {
   'enquiry:new': ['enquiries'],
   'enquiry:status': ['enquiries'],
   'firm:status': ['account', 'myFirm', 'listings', 'dashboard'],
-  'preview:update': [],
+  'preview:update': ['previews'],
 };
 const EVENT_TAGS = Object.values(TAGS_BY_EVENT).flat();
 

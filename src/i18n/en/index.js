@@ -20,3 +20,4 @@ export { default as search } from './search.json';
 export { default as services } from './services.json';
 export { default as shortlist } from './shortlist.json';
 export { default as trust } from './trust.json';
+export { default as visualizer } from './visualizer.json';

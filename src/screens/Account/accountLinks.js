@@ -24,6 +24,12 @@ export const ACCOUNT_LINKS = {
       route: ROUTES.Shortlist,
     },
     {
+      titleKey: 'visualizer.myPreviews.title',
+      icon: 'sofa-outline',
+      route: ROUTES.MyPreviews,
+      requiresSignIn: true,
+    },
+    {
       titleKey: 'trust.blockedList.title',
       icon: 'cancel',
       route: ROUTES.BlockedList,

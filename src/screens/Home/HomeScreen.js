@@ -20,6 +20,7 @@ import { getScopeParams } from '../../features/city/scope';
 import { useCityDetection } from '../../features/city/useCityDetection';
 import { useCityId } from '../../features/city/useCityId';
 import { ROUTES } from '../../navigation/routes';
+import { VisualizerBanner } from '../Visualizer/VisualizerBanner';
 import { HomeHeader } from './HomeHeader';
 import {
   DeliveredProducts,
@@ -55,6 +56,7 @@ export const HomeScreen = ({ navigation }) => {
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
+        <VisualizerBanner />
         <View style={styles.section}>
           <SectionHeader
             title={t('home.shopByStone')}

@@ -16,6 +16,7 @@ import { TrustActions } from '../../components/trust';
 import { sizes } from '../../constants';
 import { canEstimateCost } from '../../features/browse/costEstimate';
 import { useGetListingQuery, useListSimilarListingsQuery } from '../../store';
+import { SeeInRoomButton } from '../Visualizer/SeeInRoomButton';
 import { CostEstimate } from './CostEstimate';
 import { GalleryHeader } from './GalleryHeader';
 import { ListingBody } from './ListingBody';
@@ -51,7 +52,14 @@ const LoadedListing = ({ listing, similarQuery, onRefresh }) => {
         scrollEventThrottle={32}
         onScroll={handleScroll}
       >
-        <ListingBody listing={listing}>
+        <ListingBody
+          listing={listing}
+          galleryAction={
+            listing.kind === 'product' && (
+              <SeeInRoomButton listingId={listing.id} />
+            )
+          }
+        >
           {canEstimateCost(listing) && <CostEstimate listing={listing} />}
         </ListingBody>
         <TrustActions firmId={listing.firm.id} listingId={listing.id} />
