@@ -27,16 +27,19 @@ CREATE TABLE enquiries (
 
 CREATE INDEX enquiries_buyer_id ON enquiries (buyer_id, created_at DESC, id DESC);
 CREATE INDEX enquiries_firm_id ON enquiries (firm_id, created_at DESC, id DESC);
-CREATE INDEX enquiries_firm_id_status ON enquiries (firm_id, status, created_at DESC, id DESC);
+CREATE INDEX enquiries_firm_id_status ON enquiries (firm_id, status, created_at DESC, id DESC)
+    INCLUDE (buyer_id);
 CREATE INDEX enquiries_listing_id ON enquiries (listing_id);
 
 -- The enquiries that a seller sees: all but those of the buyers they blocked.
-CREATE VIEW received_enquiries AS
-SELECT * FROM enquiries
-WHERE NOT EXISTS (
-    SELECT FROM blocks
-    WHERE user_id = buyer_id AND blocks.firm_id = enquiries.firm_id AND initiator = 'firm'
-);
+-- A function, not a view: with the firm as a parameter, its blocks are hashed once per query.
+CREATE FUNCTION received_enquiries(firm uuid) RETURNS SETOF enquiries
+LANGUAGE sql STABLE PARALLEL SAFE
+AS $$
+    SELECT * FROM enquiries
+    WHERE firm_id = firm
+      AND buyer_id NOT IN (SELECT user_id FROM blocks WHERE firm_id = firm AND initiator = 'firm')
+$$;
 
 -- The last SMS about unread enquiries that each firm was sent.
 CREATE TABLE enquiry_alerts (
@@ -59,6 +62,9 @@ CREATE TABLE contact_events (
 CREATE INDEX contact_events_firm_id ON contact_events (firm_id, at) INCLUDE (channel, listing_id);
 CREATE INDEX contact_events_listing_id ON contact_events (listing_id) WHERE listing_id IS NOT NULL;
 CREATE INDEX contact_events_user_id ON contact_events (user_id) WHERE user_id IS NOT NULL;
+
+-- Lets the dashboard count a firm's listings without reading their rows.
+CREATE INDEX listings_firm_id_status ON listings (firm_id, status);
 
 CREATE FUNCTION india_day_start(days_ago integer) RETURNS timestamptz
 LANGUAGE sql STABLE PARALLEL SAFE

@@ -25,7 +25,7 @@ pub async fn count_enquiries(pool: &PgPool, firm_id: FirmId) -> sqlx::Result<Enq
     sqlx::query_as!(
         EnquiryCounts,
         r#"SELECT count(*) AS "total!", count(*) FILTER (WHERE status = 'new') AS "unread!"
-           FROM received_enquiries WHERE firm_id = $1"#,
+           FROM received_enquiries($1)"#,
         firm_id.0,
     )
     .fetch_one(pool)
@@ -59,8 +59,8 @@ pub async fn list_top_listings(pool: &PgPool, firm_id: FirmId) -> sqlx::Result<V
                SELECT listing_id, channel FROM contact_events
                WHERE firm_id = $1 AND at >= india_day_start($2::integer - 1)
                UNION ALL
-               SELECT listing_id, NULL FROM received_enquiries
-               WHERE firm_id = $1 AND created_at >= india_day_start($2::integer - 1)
+               SELECT listing_id, NULL FROM received_enquiries($1)
+               WHERE created_at >= india_day_start($2::integer - 1)
            ), totals AS (
                SELECT listing_id, count(*) AS contact_count,
                       count(*) FILTER (WHERE channel = 'call') AS call_count,

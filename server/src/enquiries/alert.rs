@@ -90,12 +90,13 @@ async fn find_recipient(
         Recipient,
         r#"SELECT firms.id AS "firm_id: FirmId", users.phone AS "phone!",
                   enquiry_alerts.sent_at AS "last_sent_at?"
-           FROM received_enquiries AS enquiries
+           FROM enquiries
            JOIN visible_firms ON visible_firms.id = enquiries.firm_id
            JOIN firms ON firms.id = enquiries.firm_id
            JOIN users ON users.id = firms.owner_id
            LEFT JOIN enquiry_alerts ON enquiry_alerts.firm_id = firms.id
            WHERE enquiries.id = $1 AND enquiries.status = 'new' AND firms.sms_alerts_enabled
+             AND EXISTS (SELECT FROM received_enquiries(firms.id) WHERE id = $1)
              AND (enquiry_alerts.sent_at IS NULL OR enquiry_alerts.sent_at < enquiries.created_at)"#,
         enquiry_id.0,
     )

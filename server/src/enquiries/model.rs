@@ -3,13 +3,12 @@ use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use serde_with::rust::double_option;
 use utoipa::{IntoParams, ToSchema};
-use validator::{Validate, ValidationError};
+use validator::Validate;
 
 use crate::cities::CityId;
 use crate::ids::{EnquiryId, FirmId, ListingId, UserId};
 use crate::listings::attributes::PriceUnit;
-
-const MAX_AMOUNT: u32 = 100_000_000;
+use crate::listings::validate_price;
 
 #[derive(Debug, Default, Clone, Copy, Serialize, Deserialize, sqlx::Type, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -77,7 +76,8 @@ pub struct NewEnquiry {
     #[validate(length(min = 20, max = 1000))]
     #[schema(min_length = 20, max_length = 1000)]
     pub message: String,
-    #[validate(custom(function = validate_amount))]
+    // A quantity has the range and precision of a price.
+    #[validate(custom(function = validate_price))]
     #[schema(minimum = 0.01, maximum = 100_000_000)]
     pub quantity: Option<Decimal>,
     /// Required with `quantity`.
@@ -103,7 +103,7 @@ pub struct EnquiryChanges {
     pub reply: Option<Option<String>>,
     /// Rupees per `quotedUnit`. Also marks the enquiry responded.
     #[serde(default, with = "double_option")]
-    #[validate(custom(function = validate_amount))]
+    #[validate(custom(function = validate_price))]
     #[schema(minimum = 0.01, maximum = 100_000_000)]
     pub quoted_price: Option<Option<Decimal>>,
     /// Required with the first `quotedPrice`.
@@ -121,11 +121,4 @@ pub struct InboxFilter {
 #[serde(rename_all = "camelCase")]
 pub struct UnreadEnquiries {
     pub unread_count: i64,
-}
-
-fn validate_amount(amount: &Decimal) -> Result<(), ValidationError> {
-    if !(Decimal::new(1, 2)..=MAX_AMOUNT.into()).contains(amount) {
-        return Err(ValidationError::new("out_of_range"));
-    }
-    Ok(())
 }

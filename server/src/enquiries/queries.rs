@@ -44,8 +44,8 @@ pub async fn list_received_enquiries(
 ) -> ApiResult<Page<Enquiry>> {
     let cursor: Option<TimeCursor> = page.decode_cursor()?;
     let ids = sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM received_enquiries
-         WHERE firm_id = $1 AND ($2::enquiry_status IS NULL OR status = $2)
+        r#"SELECT id AS "id!" FROM received_enquiries($1)
+         WHERE ($2::enquiry_status IS NULL OR status = $2)
            AND (created_at, id) < (coalesce($3::timestamptz, 'infinity'), $4::uuid)
          ORDER BY created_at DESC, id DESC LIMIT $5"#,
         firm_id.0,
@@ -64,7 +64,7 @@ pub async fn count_unread_enquiries(
     firm_id: FirmId,
 ) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM received_enquiries WHERE firm_id = $1 AND status = 'new'"#,
+        r#"SELECT count(*) AS "count!" FROM received_enquiries($1) WHERE status = 'new'"#,
         firm_id.0,
     )
     .fetch_one(executor)

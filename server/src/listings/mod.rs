@@ -8,3 +8,5 @@ pub mod model;
 pub mod queries;
 pub mod routes;
 mod rules;
+
+pub use content::validate_price;
