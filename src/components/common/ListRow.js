@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 /** `leading` replaces the icon circle. A row with `onPress` is a control labelled by `title`. */
 export const ListRow = ({
   title,
+  maxTitleLines,
   subtitle,
   icon,
   leading,
@@ -28,7 +29,11 @@ export const ListRow = ({
           <IconCircle icon={icon} tone={destructive ? 'red' : 'teal'} />
         ))}
       <View style={styles.text}>
-        <Text variant="label" color={destructive ? colors.error : colors.text}>
+        <Text
+          variant="label"
+          color={destructive ? colors.error : colors.text}
+          numberOfLines={maxTitleLines}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Notice } from '../../components/common';
 import { getFirmState } from '../../features/dashboard/firmState';
 import { ROUTES } from '../../navigation/routes';
-import { getApiUrl } from '../../services/httpClient';
 import { VerificationSteps } from './VerificationSteps';
-
-const openGrievancePage = () => Linking.openURL(`${getApiUrl()}/grievance`);
 
 /** Explains every state but `verified`, with the moderator's reason and the next action. */
 export const FirmStateNotice = ({ firm }) => {
@@ -15,6 +11,8 @@ export const FirmStateNotice = ({ firm }) => {
   const navigation = useNavigation();
   const state = getFirmState(firm);
   const editProfile = () => navigation.navigate(ROUTES.EditProfile);
+  const openGrievancePage = () =>
+    navigation.navigate(ROUTES.LegalDocument, { documentName: 'grievance' });
 
   if (state === 'verified') {
     return null;

@@ -39,6 +39,7 @@ export const TopListings = ({ listings }) => {
               />
             }
             title={listing.title}
+            maxTitleLines={2}
             subtitle={describeContact(listing)}
             onPress={() => openListing(listing.id)}
           />

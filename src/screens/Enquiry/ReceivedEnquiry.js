@@ -84,6 +84,7 @@ export const ReceivedEnquiry = ({ enquiry, refreshControl }) => {
           <ListRow
             leading={<Avatar name={enquiry.buyerName} />}
             title={getBuyerName(enquiry)}
+            maxTitleLines={2}
             subtitle={formatPhoneNumber(enquiry.buyerPhone)}
             trailing={<EnquiryStatusChip status={status} isReceived />}
           />

@@ -64,6 +64,7 @@ export const SentEnquiry = ({ enquiry, refreshControl }) => {
           <ListRow
             leading={<Avatar name={firmName} url={firm?.logoUrl} />}
             title={firmName}
+            maxTitleLines={2}
             subtitle={t(
               isFirmVisible
                 ? `enquiries.progress.${status}`

@@ -92,7 +92,9 @@ export const ComparisonTable = ({ listings }) => {
                 <Text variant="caption" color={colors.textSecondary}>
                   {label}
                 </Text>
-                <Text weight="semibold">{value ?? '–'}</Text>
+                <Text weight="semibold" numberOfLines={4}>
+                  {value ?? '–'}
+                </Text>
               </View>
             ))}
           </View>
