@@ -1,6 +1,7 @@
 const { launchBrowser, openApp, startPreview } = require('../support/preview');
 
 const HOME_BUDGET_BYTES = 250_000;
+const MAX_SCROLL_COUNT = 2000;
 const VIEWPORT = { width: 360, height: 640 };
 
 let browser;
@@ -80,4 +81,23 @@ test('a pinch enlarges the photo in the viewer', async () => {
   expect((await photo.boundingBox()).width).toBeGreaterThan(
     1.5 * VIEWPORT.width,
   );
+});
+
+test('scrolling the product list requests the next page', async () => {
+  const cursors = [];
+  page.on('request', request =>
+    cursors.push(...new URL(request.url()).searchParams.getAll('cursor')),
+  );
+  await openApp(page, preview.previewUrl, { route: ['ProductList'] });
+  await page.mouse.move(VIEWPORT.width / 2, VIEWPORT.height / 2);
+
+  for (
+    let scrollCount = 0;
+    cursors.length === 0 && scrollCount < MAX_SCROLL_COUNT;
+    scrollCount += 1
+  ) {
+    await page.mouse.wheel(0, VIEWPORT.height);
+  }
+
+  expect(cursors).not.toEqual([]);
 });

@@ -25,9 +25,10 @@ export const CategoryTile = ({ category }) => {
         />
       </View>
       <Text
-        variant="label"
+        variant="caption"
+        weight="semibold"
         align="center"
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}
