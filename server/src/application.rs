@@ -1,4 +1,5 @@
 use std::net::{SocketAddr, TcpListener};
+use std::time::Duration;
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
@@ -6,7 +7,6 @@ use actix_web::middleware::{Compress, DefaultHeaders, from_fn};
 use actix_web::web::{self, Data};
 use actix_web::{App, HttpServer};
 use anyhow::Context;
-use graphile_worker::Worker;
 use tokio_util::sync::CancellationToken;
 use utoipa_actix_web::service_config::ServiceConfig;
 
@@ -16,14 +16,15 @@ use crate::realtime::{Relay, SocketService};
 use crate::state::AppState;
 use crate::{jobs, realtime, routes};
 
+/// Longer than common proxies keep an idle connection, so that they never reuse a closing one.
+const KEEP_ALIVE: Duration = Duration::from_secs(75);
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 25;
 
 /// The HTTP server, the job workers and the socket relay of one instance.
 pub struct Application {
     address: SocketAddr,
     server: Server,
-    worker: Worker,
-    render_worker: Worker,
+    state: Data<AppState>,
     relay: Relay,
     rate_limits: RateLimits,
     shutdown: CancellationToken,
@@ -43,22 +44,17 @@ impl Application {
         let address = listener.local_addr()?;
 
         let shutdown = CancellationToken::new();
-        let worker = jobs::create_worker(state.clone(), shutdown.clone())
-            .await
-            .context("cannot start the job worker on DATABASE_URL")?;
-        let render_worker = jobs::create_render_worker(state.clone(), shutdown.clone())
-            .await
-            .context("cannot start the render worker on DATABASE_URL")?;
         let (socket_service, relay) = realtime::start(state.clone()).await?;
         let socket_service = Data::new(socket_service);
         let rate_limits = RateLimits::new(&state.config)?;
 
-        let app_rate_limits = rate_limits.clone();
+        let (app_state, app_rate_limits) = (state.clone(), rate_limits.clone());
         let server = HttpServer::new(move || {
-            create_app(&state, &socket_service, &app_rate_limits)
+            create_app(&app_state, &socket_service, &app_rate_limits)
                 .configure(configure_extra_routes.clone())
         })
         .workers(worker_count)
+        .keep_alive(KEEP_ALIVE)
         .tcp_nodelay(true)
         .shutdown_signal(shutdown.clone().cancelled_owned())
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
@@ -68,8 +64,7 @@ impl Application {
         Ok(Self {
             address,
             server,
-            worker,
-            render_worker,
+            state,
             relay,
             rate_limits,
             shutdown,
@@ -82,31 +77,24 @@ impl Application {
 
     /// Serves until `shutdown_signal` completes, then finishes the requests and jobs in progress.
     pub async fn run_until(self, shutdown_signal: impl Future<Output = ()>) -> anyhow::Result<()> {
+        let shutdown = &self.shutdown;
+        let serve = async {
+            let outcome = self.server.await;
+            shutdown.cancel();
+            outcome
+        };
         let wait_for_signal = async {
-            shutdown_signal.await;
-            self.shutdown.cancel();
-            Ok(())
+            shutdown.run_until_cancelled(shutdown_signal).await;
+            shutdown.cancel();
         };
-        let prune_rate_limits = async {
-            self.shutdown
-                .run_until_cancelled(self.rate_limits.prune_periodically())
-                .await;
-            Ok(())
-        };
-        tokio::try_join!(
+        let (outcome, ..) = tokio::join!(
+            serve,
             wait_for_signal,
-            prune_rate_limits,
-            self.relay.run(&self.shutdown),
-            async { self.server.await.context("the HTTP server failed") },
-            async { self.worker.run().await.context("the job worker failed") },
-            async {
-                self.render_worker
-                    .run()
-                    .await
-                    .context("the render worker failed")
-            },
-        )?;
-        Ok(())
+            jobs::run_workers(&self.state, shutdown),
+            self.relay.run(shutdown),
+            shutdown.run_until_cancelled(self.rate_limits.prune_periodically()),
+        );
+        outcome.context("the HTTP server failed")
     }
 }
 

@@ -27,12 +27,11 @@ impl Relay {
     }
 
     /// Relays until `shutdown`, then closes the sockets so that clients move to another instance.
-    pub async fn run(mut self, shutdown: &CancellationToken) -> anyhow::Result<()> {
+    pub async fn run(mut self, shutdown: &CancellationToken) {
         shutdown
             .run_until_cancelled(self.relay_notifications())
             .await;
         self.io.close().await;
-        Ok(())
     }
 
     async fn relay_notifications(&mut self) {
