@@ -7,6 +7,7 @@ mod dev_config;
 mod stand_ins;
 mod support;
 
+mod access;
 mod auth;
 mod blocks;
 mod browse;
