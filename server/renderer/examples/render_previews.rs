@@ -8,12 +8,15 @@ use std::path::{Path, PathBuf};
 use std::process::ExitCode;
 use std::{env, fs};
 
+use shila_imaging::{decode_image, encode_jpeg, encode_png};
 use shila_renderer::{
     FloorSource, GrayImage, RenderError, RenderOptions, RgbImage, Segmenter, analyze_room,
-    decode_image, encode_jpeg, encode_png, render_preview,
+    render_preview,
 };
 
 type Result<T> = std::result::Result<T, Box<dyn Error>>;
+
+const JPEG_QUALITY: u8 = 90;
 
 fn main() -> ExitCode {
     match render_directory() {
@@ -82,7 +85,7 @@ fn render_room(
     )?;
     fs::write(
         output_directory.join(format!("{name}_preview.jpg")),
-        encode_jpeg(&preview)?,
+        encode_jpeg(&preview, JPEG_QUALITY)?,
     )?;
     Ok(())
 }

@@ -1,12 +1,13 @@
 //! Everything that depends on the room but not on the stone.
 
 use glam::Vec3A;
-use image::{GrayImage, ImageFormat, RgbImage};
+use image::codecs::png::PngEncoder;
+use image::{DynamicImage, GrayImage, ImageFormat, RgbImage};
 use serde::{Deserialize, Serialize};
 
 use crate::camera::fit_camera;
-use crate::codec::{check_not_empty, encode_color_png, encode_png, resize_to_area};
 use crate::color::{convert_to_luma_chroma, decode_srgb, encode_srgb};
+use crate::error::check_not_empty;
 use crate::floor::{
     paint_strokes, refine_prediction, remove_small_regions, spread_strokes, straighten_boundary,
     upsample_mask,
@@ -15,6 +16,7 @@ use crate::grid::Grid;
 use crate::lighting::{
     REFLECTION_RANGE, SHADING_RANGE, estimate_illuminant, estimate_shading, trace_reflection,
 };
+use crate::resize::resize_to_area;
 use crate::segments::{Segment, detect_segments};
 use crate::{Camera, RenderError, Segmenter, Stroke};
 
@@ -160,9 +162,9 @@ impl RoomAnalysis {
         let stored = StoredAnalysis {
             camera: self.camera,
             illuminant: self.illuminant.into(),
-            mask_png: &encode_png(&self.mask)?,
-            shading_png: &encode_color_png(&self.shading)?,
-            reflection_png: &encode_color_png(&self.reflection)?,
+            mask_png: &encode_png(self.mask.clone().into())?,
+            shading_png: &encode_png(self.shading.clone().into())?,
+            reflection_png: &encode_png(self.reflection.clone().into())?,
         };
         postcard::to_extend(&stored, vec![FORMAT_VERSION]).map_err(describe_invalid_analysis)
     }
@@ -194,6 +196,12 @@ impl RoomAnalysis {
             reflection: decode_png(stored.reflection_png)?.into_rgb8(),
         })
     }
+}
+
+fn encode_png(image: DynamicImage) -> Result<Vec<u8>, RenderError> {
+    let mut bytes = Vec::new();
+    image.write_with_encoder(PngEncoder::new(&mut bytes))?;
+    Ok(bytes)
 }
 
 fn describe_invalid_analysis(cause: impl ToString) -> RenderError {

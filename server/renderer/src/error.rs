@@ -30,3 +30,12 @@ pub(crate) fn check_range(
         "{name} is {value}, expected {range:?}"
     )))
 }
+
+pub(crate) fn check_not_empty(name: &str, size: (u32, u32)) -> Result<(), RenderError> {
+    if size.0 == 0 || size.1 == 0 {
+        return Err(RenderError::InvalidParameter(format!(
+            "{name} size is {size:?}, expected at least one pixel"
+        )));
+    }
+    Ok(())
+}

@@ -6,13 +6,13 @@
 
 mod analysis;
 mod camera;
-mod codec;
 mod color;
 mod error;
 mod floor;
 mod grid;
 mod lighting;
 mod render;
+mod resize;
 mod segmenter;
 mod segments;
 mod stone;
@@ -20,7 +20,6 @@ mod watermark;
 
 pub use analysis::{FloorSource, RoomAnalysis, analyze_room};
 pub use camera::Camera;
-pub use codec::{decode_image, encode_jpeg, encode_png};
 pub use error::RenderError;
 pub use floor::{Stroke, StrokeMode};
 pub use image::{GrayImage, RgbImage};

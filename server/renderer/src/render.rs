@@ -76,13 +76,14 @@ pub fn render_preview(
         .zip(analysis.mask.par_chunks(width));
     rows.enumerate().for_each(|(y, (row, mask_row))| {
         for (x, (pixel, &level)) in row.as_chunks_mut().0.iter_mut().zip(mask_row).enumerate() {
-            if level > 0 {
-                let stone = encode_srgb(shader.shade_pixel(x, y));
-                *pixel = encode_srgb(
-                    decode_srgb(Rgb(*pixel)).lerp(decode_srgb(stone), f32::from(level) / 255.0),
-                )
-                .0;
-            }
+            *pixel = match level {
+                0 => continue,
+                255 => encode_srgb(shader.shade_pixel(x, y)).0,
+                _ => {
+                    let coverage = f32::from(level) / 255.0;
+                    encode_srgb(decode_srgb(Rgb(*pixel)).lerp(shader.shade_pixel(x, y), coverage)).0
+                }
+            };
         }
     });
     draw_watermark(&mut preview, &analysis.mask)?;

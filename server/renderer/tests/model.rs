@@ -1,7 +1,8 @@
 //! Runs the segmentation model named by `FLOOR_MODEL_PATH`. The renderer is given no mask.
 
 use image::Rgb;
-use shila_renderer::{FloorSource, RenderError, RgbImage, Segmenter, analyze_room, decode_image};
+use shila_imaging::decode_image;
+use shila_renderer::{FloorSource, RenderError, RgbImage, Segmenter, analyze_room};
 
 fn read_sample_image(file_name: &str) -> RgbImage {
     let path = format!(

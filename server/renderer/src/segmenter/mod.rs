@@ -11,8 +11,9 @@ use image::{RgbImage, imageops};
 use rayon::prelude::*;
 use tract_tflite::internal::{IntoRunnable, Tensor, TractResult, TypedRunnableModel, ensure, tvec};
 
-use crate::codec::resize_crop;
+use crate::color::smoothstep;
 use crate::grid::Grid;
+use crate::resize::resize_crop;
 use crate::{CropRectangle, RenderError};
 
 const INPUT_SIZE: usize = 512;
@@ -27,11 +28,10 @@ const LOGIT_OFFSET: f32 = 1.5 / INPUT_SIZE as f32;
 struct View {
     crop: CropRectangle,
     is_mirrored: bool,
-    weight: f32,
 }
 
 impl View {
-    const fn new([x, y, width, height]: [f32; 4], is_mirrored: bool, weight: f32) -> Self {
+    const fn new([x, y, width, height]: [f32; 4], is_mirrored: bool) -> Self {
         Self {
             crop: CropRectangle {
                 x,
@@ -40,17 +40,16 @@ impl View {
                 height,
             },
             is_mirrored,
-            weight,
         }
     }
 }
 
 /// The whole room for context, then three magnified parts of its lower side for detail.
 const VIEWS: [View; 4] = [
-    View::new([0.0, 0.0, 1.0, 1.0], false, 1.0),
-    View::new([0.0, 0.4, 0.45, 0.6], false, 2.0),
-    View::new([0.275, 0.4, 0.45, 0.6], true, 2.0),
-    View::new([0.55, 0.4, 0.45, 0.6], false, 2.0),
+    View::new([0.0, 0.0, 1.0, 1.0], false),
+    View::new([0.0, 0.4, 0.45, 0.6], false),
+    View::new([0.275, 0.4, 0.45, 0.6], true),
+    View::new([0.55, 0.4, 0.45, 0.6], false),
 ];
 
 /// The loaded model. Cloning is cheap, and one instance serves any number of threads.
@@ -82,9 +81,16 @@ impl Segmenter {
             let results = pair.par_iter().map(|view| self.predict_view(room, view));
             predictions.extend(results.collect::<Result<Vec<_>, _>>()?);
         }
+        let weights = VIEWS
+            .each_ref()
+            .map(|view| compute_view_weight(view, &predictions[0]));
         let size = Vec2::new(width as f32, height as f32);
         Ok(Grid::from_fn(width, height, |x, y| {
-            merge_views(&predictions, (Vec2::new(x as f32, y as f32) + 0.5) / size)
+            merge_views(
+                &predictions,
+                weights,
+                (Vec2::new(x as f32, y as f32) + 0.5) / size,
+            )
         }))
     }
 
@@ -135,17 +141,39 @@ fn compute_floor_log_odds(logits: &[f32]) -> f32 {
     f32::ln(floor_sum / other_sum)
 }
 
+/// A magnified view counts double, unless `whole_room` shows little but floor in it: without walls
+/// or furniture around it, the model cannot tell a floor from any other surface.
+fn compute_view_weight(view: &View, whole_room: &Grid<f32>) -> f32 {
+    const MAGNIFIED_WEIGHT: f32 = 2.0;
+    const FLOOR_SHARE_FADE: std::ops::Range<f32> = 0.5..0.9;
+    if view.crop == CropRectangle::FULL {
+        return 1.0;
+    }
+    let CropRectangle {
+        x,
+        y,
+        width,
+        height,
+    } = view.crop;
+    let is_floor = whole_room.map_cells(|column, row, _| {
+        let offset = whole_room.normalize_position(column, row) * Vec2::new(width, height);
+        f32::from(whole_room.get_nearest(Vec2::new(x, y) + offset) > 0.0)
+    });
+    let floor_share = is_floor.values.iter().sum::<f32>() / is_floor.values.len() as f32;
+    MAGNIFIED_WEIGHT * (1.0 - smoothstep(FLOOR_SHARE_FADE.start, FLOOR_SHARE_FADE.end, floor_share))
+}
+
 /// Averages the views that cover `position`, fading each out towards its cropped edges.
-fn merge_views(predictions: &[Grid<f32>], position: Vec2) -> f32 {
+fn merge_views(predictions: &[Grid<f32>], weights: [f32; VIEWS.len()], position: Vec2) -> f32 {
     const FADE_WIDTH: f32 = 0.1;
     let (mut sum, mut total_weight) = (0.0, 0.0);
-    for (view, prediction) in VIEWS.iter().zip(predictions) {
+    for ((view, prediction), view_weight) in VIEWS.iter().zip(predictions).zip(weights) {
         let start = Vec2::new(view.crop.x, view.crop.y);
         let end = start + Vec2::new(view.crop.width, view.crop.height);
         let start_margin = Vec2::select(start.cmpgt(Vec2::ZERO), position - start, Vec2::ONE);
         let end_margin = Vec2::select(end.cmplt(Vec2::splat(0.999)), end - position, Vec2::ONE);
         let margin = start_margin.min(end_margin).min_element();
-        let weight = view.weight * (margin / FADE_WIDTH).clamp(0.0, 1.0);
+        let weight = view_weight * (margin / FADE_WIDTH).clamp(0.0, 1.0);
         let mut view_position = (position - start) / (end - start);
         if view.is_mirrored {
             view_position.x = 1.0 - view_position.x;

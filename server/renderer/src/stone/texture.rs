@@ -5,10 +5,10 @@ use image::RgbImage;
 use serde::{Deserialize, Serialize};
 
 use crate::RenderError;
-use crate::codec::{check_not_empty, resize_crop};
-use crate::color::{compute_luminance, decode_srgb};
-use crate::error::check_range;
+use crate::color::{compute_luminance, decode_srgb, smoothstep};
+use crate::error::{check_not_empty, check_range};
 use crate::grid::Grid;
+use crate::resize::resize_crop;
 
 const MAX_TEXTURE_SIDE: f32 = 1024.0;
 const MAX_ANISOTROPY: f32 = 6.0;
@@ -90,16 +90,19 @@ impl StoneTexture {
 
         let last_index = self.levels.len() - 1;
         let level = filter_width.log2().min(last_index as f32);
-        let (fine_index, coarse_weight) = (level as usize, level - level as usize as f32);
+        let fine_index = level as usize;
+        // Blending only midway between two levels lets most pixels read a single one.
+        let coarse_weight = smoothstep(0.3, 0.7, level - fine_index as f32);
         let mut sum = Vec3A::ZERO;
         for tap_index in 0..tap_count {
             let offset = (tap_index as f32 + 0.5) / tap_count as f32 - 0.5;
             let position = (center + major_axis * offset) / self.size();
-            let mut color = self.levels[fine_index].sample(position);
-            if coarse_weight > 0.0 {
-                color = color.lerp(self.levels[fine_index + 1].sample(position), coarse_weight);
+            if coarse_weight < 1.0 {
+                sum += self.levels[fine_index].sample(position) * (1.0 - coarse_weight);
             }
-            sum += color;
+            if coarse_weight > 0.0 {
+                sum += self.levels[fine_index + 1].sample(position) * coarse_weight;
+            }
         }
         sum / tap_count as f32
     }
