@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import {
   createPickedFile,
@@ -183,7 +184,9 @@ test('a room under 512 pixels is refused on the device', async () => {
   await pressButton('Room photo from the gallery');
 
   expect(await screen.findByText(/at least 512 pixels/)).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', { name: 'Your room 1' })).toBeNull();
+  expect(
+    screen.queryByRole('radio', { name: 'Your room 1' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('a shortlisted stone is offered first', async () => {
@@ -203,13 +206,16 @@ test('a shortlisted stone is offered first', async () => {
 });
 
 test('dragging a corner crops the texture', async () => {
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation((url, onSuccess) => onSuccess(320, 240));
   const user = await testApi.createUser();
   await renderApp({ user, route: ['Visualize'] });
   await pickTexture();
 
   await pressButton('Crop to the stone');
   await layOutStage();
-  // Jest's 320 by 240 image is drawn at 400 by 300, inside a margin of 24.
+  // The image is drawn at 400 by 300, inside a margin of 24.
   await drag('crop-pan', { x: 24, y: 24 }, { x: 124, y: 174 });
   await pressButton('Done');
   await pressButton('Generate');

@@ -36,7 +36,11 @@ export const Screen = ({
   children,
 }) => {
   const insets = useSafeAreaInsets();
-  const bottomInset = useContext(TabBarContext) ? 0 : insets.bottom;
+  // The raised tab would touch a footer's button.
+  const tabBarClearance = footer ? spacing.md : 0;
+  const bottomInset = useContext(TabBarContext)
+    ? tabBarClearance
+    : insets.bottom;
 
   return (
     <View

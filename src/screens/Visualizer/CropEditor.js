@@ -188,7 +188,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     padding: CANVAS_PADDING,
-    backgroundColor: colors.viewerBackground,
+    backgroundColor: colors.primaryDark,
   },
   actions: { flexDirection: 'row', justifyContent: 'space-evenly' },
 });

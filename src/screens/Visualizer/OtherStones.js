@@ -32,13 +32,10 @@ export const OtherStones = ({
   // The strip starts with the first stone shown, and keeps its order as others are tried.
   const [firstStone] = useState(stone);
 
-  const triedStones = [preview, ...roomPreviews].map(getPreviewStone);
-  const offeredStones = [firstStone, ...suggestions.stones];
-  const otherTriedStones = [...roomPreviews, preview]
-    .map(getPreviewStone)
-    .filter(
-      ({ id }) => !offeredStones.some(offeredStone => offeredStone.id === id),
-    );
+  const triedStones = [...roomPreviews, preview].map(getPreviewStone);
+  const unsuggestedStones = triedStones.filter(
+    ({ id }) => !suggestions.stones.some(suggestion => suggestion.id === id),
+  );
   const { listing } = stone;
 
   const selectStone = newStone => {
@@ -66,7 +63,11 @@ export const OtherStones = ({
         remainingCount={quota?.remaining}
       />
       <StonePicker
-        stones={deduplicateStones([...otherTriedStones, ...offeredStones])}
+        stones={deduplicateStones([
+          firstStone,
+          ...unsuggestedStones,
+          ...suggestions.stones,
+        ])}
         selectedId={stone.id}
         triedIds={triedStones.map(({ id }) => id).filter(id => id !== stone.id)}
         isLoading={suggestions.isLoading}

@@ -16,11 +16,7 @@ export const Tile = ({ source, url, selected, badgeIcon, ...props }) => (
   <Touchable
     role="radio"
     aria-checked={selected}
-    style={[
-      styles.ring,
-      selected && styles.selectedRing,
-      props.disabled && !selected && styles.disabled,
-    ]}
+    style={[styles.ring, selected && styles.selectedRing]}
     {...props}
   >
     {source ? (
@@ -70,7 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   selectedRing: { borderColor: colors.primary },
-  disabled: { opacity: 0.5 },
   image: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,
