@@ -6,7 +6,7 @@ import {
   renderApp,
   testApi,
 } from '../support';
-import { pressButton } from '../support/actions';
+import { chooseCity, pressButton } from '../support/actions';
 
 const openEditor = async (seller, params) => {
   const app = await renderApp({
@@ -56,6 +56,27 @@ test('check 4: a pending firm cannot publish, and a note says why', async () => 
   expect(
     screen.getByText(/publish once your firm's GST is verified/),
   ).toBeOnTheScreen();
+});
+
+test('check 5: after approval the dashboard shows Verified, and a new listing appears in its city', async () => {
+  const seller = await testApi.createPendingSeller({ city: 'nashik' });
+  const title = createUniqueName('Granite');
+  await renderApp({ user: seller, route: ['SellerDashboard'] });
+  await screen.findByText('Pending verification');
+
+  await testApi.approveFirm(seller.firm);
+  await screen.findByText('Verified');
+  await pressButton('Add a listing');
+  await screen.findByLabelText('Title');
+  await enterGranite(title);
+  await addPhoto();
+  await pressButton('Publish');
+  await waitUntilClosed();
+
+  await renderApp();
+  await chooseCity('Nashik');
+  await navigate('ProductList', { category: 'granite' });
+  expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
 test('a pending firm saves a text draft', async () => {

@@ -7,7 +7,7 @@ pub mod files;
 mod format;
 pub mod images;
 pub mod model;
-mod mp4;
+pub mod mp4;
 mod multipart;
 mod queries;
 pub mod routes;

@@ -39,11 +39,18 @@ pub async fn authorize_purpose(
     user: &CurrentUser,
     purpose: MediaPurpose,
 ) -> ApiResult<()> {
+    let needs_firm_check = match purpose {
+        MediaPurpose::Listing => true,
+        // Onboarding uploads these before the firm exists.
+        MediaPurpose::Logo | MediaPurpose::Certificate => user.firm_id.is_some(),
+        MediaPurpose::Room | MediaPurpose::Texture | MediaPurpose::Preview => false,
+    };
+    if !needs_firm_check {
+        return Ok(());
+    }
+    let firm = access::lock_own_firm(&mut *state.pool.acquire().await?, user).await?;
     if purpose == MediaPurpose::Listing {
-        let mut connection = state.pool.acquire().await?;
-        access::lock_own_firm(&mut connection, user)
-            .await?
-            .require_approved()?;
+        firm.require_approved()?;
     }
     Ok(())
 }

@@ -17,6 +17,7 @@ mod enquiries;
 mod firms;
 mod legal;
 mod listings;
+mod media;
 mod moderation;
 mod previews;
 mod requests;

@@ -1,0 +1,5 @@
+mod access;
+mod cleanup;
+mod images;
+mod mp4_builder;
+mod videos;
