@@ -39,7 +39,9 @@ test('a second, similar lot takes Duplicate, its photo and Publish', async () =>
   await pressButton(`Duplicate ${title}`);
   await pressButton('Photos: Gallery');
   await screen.findByRole('button', { name: 'Photo 1' });
-  await waitFor(() => expect(screen.queryByLabelText(/^Uploading/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText(/^Uploading/)).not.toBeOnTheScreen(),
+  );
   await pressButton('Publish');
 
   await waitFor(() =>
@@ -111,7 +113,9 @@ test('Select all covers only the listings that match the search', async () => {
   await screen.findByText('Steel Grey');
 
   await userEvent.paste(screen.getByLabelText('Search your listings'), 'tan');
-  await waitFor(() => expect(screen.queryByText('Steel Grey')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Steel Grey')).not.toBeOnTheScreen(),
+  );
   await selectAll(1);
 
   expect(screen.getByRole('checkbox', { name: 'Tan Brown' })).toBeChecked();
@@ -126,5 +130,5 @@ test('the Drafts tab leaves out published listings', async () => {
   await userEvent.press(await screen.findByRole('tab', { name: 'Drafts' }));
 
   await screen.findByText('Unfinished lot');
-  expect(screen.queryByText(title)).toBeNull();
+  expect(screen.queryByText(title)).not.toBeOnTheScreen();
 });

@@ -29,14 +29,16 @@ const enterGranite = async title => {
 const addPhoto = async (position = 1) => {
   await pressButton('Photos: Gallery');
   await screen.findByRole('button', { name: `Photo ${position}` });
-  await waitFor(() => expect(screen.queryByLabelText(/^Uploading/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText(/^Uploading/)).not.toBeOnTheScreen(),
+  );
 };
 
 const pickNext = (pickFiles, file) =>
   pickFiles.mockResolvedValueOnce({ status: 'picked', files: [file] });
 
 const waitUntilClosed = () =>
-  waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+  waitFor(() => expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen());
 
 const getCatalogue = async seller =>
   (await testApi.get('/me/firm/listings', seller)).items;
@@ -128,8 +130,12 @@ test('a photo picked offline uploads on reconnection', async () => {
 
   await app.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByLabelText(/^Uploading/)).toBeNull());
-  expect(screen.queryByRole('button', { name: 'Retry: Photo 1' })).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryByLabelText(/^Uploading/)).not.toBeOnTheScreen(),
+  );
+  expect(
+    screen.queryByRole('button', { name: 'Retry: Photo 1' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('Retry uploads only the photo that failed', async () => {
@@ -141,7 +147,7 @@ test('Retry uploads only the photo that failed', async () => {
   await pressButton('Retry: Photo 2');
 
   await waitFor(() =>
-    expect(screen.queryByLabelText(/^(Uploading|Retry)/)).toBeNull(),
+    expect(screen.queryByLabelText(/^(Uploading|Retry)/)).not.toBeOnTheScreen(),
   );
   expect(device.mediaPicker.getUploadPart).toHaveBeenCalledTimes(3);
 });
@@ -178,7 +184,9 @@ test('ten photos replace the pickers with the limit', async () => {
   await openEditor(seller, { listingId: listing.id });
 
   expect(screen.getByText(/A listing holds 10 photos/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Photos: Gallery' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Photos: Gallery' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('Make cover moves a photo to the front', async () => {

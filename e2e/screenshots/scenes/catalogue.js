@@ -37,7 +37,7 @@ const scrollTo =
     page
       .getByText(t(labelKey), { exact: true })
       .last()
-      .evaluate(element => element.scrollIntoView());
+      .evaluate(element => element.scrollIntoView({ container: 'nearest' }));
 
 const catalogue = { login: 'seller', route: ['Catalogue'] };
 const newEditor = { login: 'seller', route: ['ListingEditor'] };

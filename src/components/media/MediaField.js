@@ -32,6 +32,7 @@ export const MediaField = ({
   kind = 'photo',
   maxCount = 1,
   disabled = false,
+  hint,
   ...frameProps
 }) => {
   const { t } = useTranslation();
@@ -93,6 +94,7 @@ export const MediaField = ({
     <FieldFrame
       ref={frameRef}
       label={label}
+      hint={hasGrid && items.length > 0 ? t('media.gridHint') : hint}
       error={pickError ?? error}
       counter={!isSingle && `${items.length} / ${maxCount}`}
       {...frameProps}

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants';
 import { useIsOnline } from '../../features/connectivity/useIsOnline';
-import { getUploadErrorMessage } from '../../features/media/mediaItems';
+import {
+  canRetryUpload,
+  getUploadErrorMessage,
+} from '../../features/media/mediaItems';
 import { Button, IconButton, Text } from '../common';
 import { MediaThumbnail } from './MediaThumbnail';
 
@@ -48,7 +51,7 @@ export const MediaRow = ({
         >
           {getStatus()}
         </Text>
-        {item.error && (
+        {canRetryUpload(item) && (
           <Button
             variant="outline"
             compact

@@ -29,6 +29,10 @@ export const createStoredItem = storedFile => ({
 
 export const isUploadPending = item => !item.key && !item.error;
 
+/** A file that the server refused for its size or content would be refused again. */
+export const canRetryUpload = item =>
+  Boolean(item.error) && ![413, 422].includes(item.error.status);
+
 export const getMediaKeys = items => items.flatMap(item => item.key ?? []);
 
 export const moveItem = (items, fromIndex, toIndex) => {
