@@ -44,11 +44,9 @@ test('a second, similar lot takes Duplicate, its photo and Publish', async () =>
   );
   await pressButton('Publish');
 
-  await waitFor(() =>
-    expect(
-      screen.getAllByRole('button', { name: `Duplicate ${title}` }),
-    ).toHaveLength(2),
-  );
+  const getRowCount = () =>
+    screen.queryAllByRole('button', { name: `Duplicate ${title}` }).length;
+  await waitFor(() => expect(getRowCount()).toBe(2));
   const expectedLot = {
     title,
     finish: 'leather',
@@ -131,4 +129,38 @@ test('the Drafts tab leaves out published listings', async () => {
 
   await screen.findByText('Unfinished lot');
   expect(screen.queryByText(title)).not.toBeOnTheScreen();
+});
+
+test('a hidden listing shows the reason and cannot be duplicated', async () => {
+  const seller = await testApi.createSeller();
+  const { id } = await testApi.createListing(seller);
+  const report = await testApi.post('/reports', await testApi.createUser(), {
+    targetType: 'listing',
+    targetId: id,
+    reason: 'misleading',
+  });
+  await testApi.post(
+    `/admin/reports/${report.id}/resolve`,
+    await testApi.getDevSession('moderator'),
+    { action: 'hide_listing', reason: 'Copied photos' },
+  );
+
+  await openCatalogue(seller);
+
+  await screen.findByText('Hidden by a moderator: Copied photos');
+  expect(
+    screen.queryByRole('button', { name: /^Duplicate/ }),
+  ).not.toBeOnTheScreen();
+});
+
+test('a suspended owner opens a listing without a way to edit it', async () => {
+  const seller = await testApi.createSeller();
+  const { title } = await testApi.createListing(seller);
+  await testApi.suspendFirm(seller.firm, 'Fake stock');
+  await openCatalogue(seller);
+
+  await pressButton(title);
+
+  await screen.findByRole('heading', { name: title });
+  expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
 });

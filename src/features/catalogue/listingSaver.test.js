@@ -9,6 +9,8 @@ jest.mock('../../services/httpClient');
 const createSaver = () => {
   const { dispatch } = configureStore({
     reducer: rootReducer,
+    // Batching would leave a timer running after the test.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware().concat(baseApi.middleware),
   });
