@@ -169,6 +169,16 @@ describe('Verifications', () => {
     ).toBeOnTheScreen();
   });
 
+  test('check 5: Approve verifies the firm', async () => {
+    const seller = await testApi.createPendingSeller();
+    await renderAsModerator('AdminVerifications');
+
+    await pressCardButton(seller.firm.name, 'Approve');
+
+    await screen.findByText('Firm approved');
+    expect((await testApi.get('/me/firm', seller)).status).toBe('verified');
+  });
+
   test('a preset reason rejects the firm', async () => {
     const seller = await testApi.createPendingSeller();
     await renderAsModerator('AdminVerifications');
