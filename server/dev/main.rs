@@ -5,6 +5,7 @@ mod previews;
 mod routes;
 mod seed;
 mod stand_ins;
+mod utf8_database;
 
 use std::path::PathBuf;
 use std::process::ExitCode;
@@ -97,7 +98,7 @@ async fn prepare_database(database_url: &str) -> anyhow::Result<()> {
         .await
         .context("cannot reach PostgreSQL; start it or set DATABASE_URL")?;
     if !database_exists {
-        Postgres::create_database(database_url)
+        utf8_database::create_database(database_url)
             .await
             .context("cannot create the database of DATABASE_URL")?;
     }

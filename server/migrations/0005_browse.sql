@@ -10,8 +10,8 @@ CREATE TRIGGER set_published_at BEFORE INSERT OR UPDATE OF status ON listings
 FOR EACH ROW WHEN (NEW.status = 'published' AND NEW.published_at IS NULL)
 EXECUTE FUNCTION set_published_at();
 
--- One index per sort order, with and without a leading city. The filter columns are trailing
--- keys, so that a scan rejects a row without reading the table.
+-- One index per sort order: alone, under a city and under a category. The filter columns are
+-- trailing keys, so that a scan rejects a row without reading the table.
 CREATE INDEX listings_newest ON listings (
     newest_key, id, kind, category_id, stone_type, finish, color, thickness_mm,
     price_asc_key, max_sqft_paise, city
@@ -36,11 +36,33 @@ CREATE INDEX listings_city_price_desc ON listings (
     city, price_desc_key, id, kind, category_id, stone_type, finish, color, thickness_mm,
     price_asc_key, max_sqft_paise
 ) WHERE status = 'published';
+CREATE INDEX listings_category_newest ON listings (
+    category_id, newest_key, id, kind, stone_type, finish, color, thickness_mm,
+    price_asc_key, max_sqft_paise, city
+) WHERE status = 'published';
+CREATE INDEX listings_category_price_asc ON listings (
+    category_id, price_asc_key, id, kind, stone_type, finish, color, thickness_mm,
+    max_sqft_paise, city
+) WHERE status = 'published';
+CREATE INDEX listings_category_price_desc ON listings (
+    category_id, price_desc_key, id, kind, stone_type, finish, color, thickness_mm,
+    price_asc_key, max_sqft_paise, city
+) WHERE status = 'published';
 
 -- For filter combinations too rare to meet early in a sort order.
 CREATE INDEX listings_attributes ON listings (
     stone_type, category_id, finish, color, thickness_mm, price_asc_key, max_sqft_paise
 ) WHERE status = 'published';
+CREATE INDEX listings_thickness ON listings (thickness_mm, finish, color, category_id)
+WHERE status = 'published';
+
+-- Without these, the planner expects yellow marble early in a sort order, and scans all marble.
+CREATE STATISTICS listings_category_stone (mcv) ON category_id, stone_type FROM listings;
+CREATE STATISTICS listings_category_color (mcv) ON category_id, color FROM listings;
+CREATE STATISTICS listings_stone_color (mcv) ON stone_type, color FROM listings;
+ALTER STATISTICS listings_category_stone SET STATISTICS 500;
+ALTER STATISTICS listings_category_color SET STATISTICS 500;
+ALTER STATISTICS listings_stone_color SET STATISTICS 500;
 
 CREATE INDEX listings_similar ON listings (category_id, color, newest_key)
 WHERE status = 'published';

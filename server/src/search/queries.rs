@@ -23,11 +23,16 @@ pub async fn find_listings(
         r#"SELECT id AS "id!", kind AS "kind!", category_id AS "category_id!", stone_type,
                   title AS "title!", finish, color, thickness_mm, price_min, price_max, price_unit,
                   city AS "city!", image_keys[1] AS "thumbnail_url!", firm_id AS "firm_id!",
-                  firm_name AS "firm_name!",
-                  CASE $2 WHEN 'price_asc' THEN price_asc_key WHEN 'price_desc' THEN price_desc_key
-                       ELSE newest_key END AS "sort_key!"
-           FROM search_listings($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15,
-                                $16, $17, $18, $19)"#,
+                  firm_name AS "firm_name!", match_key AS "sort_key!"
+           FROM (
+               SELECT DISTINCT match_key, match_id
+               FROM search_listings($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14,
+                                    $15, $16, $17, $18, $19)
+               ORDER BY match_key, match_id
+               LIMIT $5
+           ) AS matches
+           JOIN visible_listings ON id = match_id
+           ORDER BY match_key, match_id"#,
         &term_sets,
         filters.sort.as_ref(),
         cursor_key,

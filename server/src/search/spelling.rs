@@ -119,7 +119,7 @@ fn list_transliterations(word: &QueryWord) -> Vec<&Candidate> {
     matches
 }
 
-/// Returns the candidates that satisfy `predicate`: trade words first, then the most frequent.
+/// Returns the candidates that satisfy `predicate`, the likeliest first.
 fn list_candidates(word: &QueryWord, predicate: impl Fn(&Candidate) -> bool) -> Vec<&Candidate> {
     let mut candidates: Vec<_> = word
         .candidates
@@ -130,9 +130,11 @@ fn list_candidates(word: &QueryWord, predicate: impl Fn(&Candidate) -> bool) -> 
     candidates
 }
 
+/// Ranks trade terms above their aliases, those above other words, and then by frequency.
 fn compare_likelihood(left: &Candidate, right: &Candidate) -> Ordering {
-    left.is_trade_word
-        .cmp(&right.is_trade_word)
+    let get_rank = |item: &Candidate| (item.is_trade_word, item.word == item.term);
+    get_rank(left)
+        .cmp(&get_rank(right))
         .then(left.frequency.total_cmp(&right.frequency))
 }
 

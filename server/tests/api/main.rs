@@ -6,6 +6,8 @@ mod dev_config;
 #[path = "../../dev/stand_ins/mod.rs"]
 mod stand_ins;
 mod support;
+#[path = "../../dev/utf8_database.rs"]
+mod utf8_database;
 
 mod access;
 mod auth;

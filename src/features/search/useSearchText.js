@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { limits } from '../../constants';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 300;
 
@@ -15,29 +16,20 @@ const toQueryText = text => {
  * while the text is too short. `submitText` skips the pause and returns the new `queryText`.
  */
 export const useSearchText = () => {
-  const [text, setText] = useState('');
-  const [queryText, setQueryText] = useState(null);
+  const [{ text, isSubmitted }, setInput] = useState({
+    text: '',
+    isSubmitted: false,
+  });
+  const typedQuery = toQueryText(text);
+  const debouncedQuery = useDebouncedValue(typedQuery, DEBOUNCE_DELAY_MS);
 
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setQueryText(toQueryText(text)),
-      DEBOUNCE_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [text]);
-
-  const changeText = newText => {
-    setText(newText);
-    if (toQueryText(newText) === null) {
-      setQueryText(null);
-    }
+  return {
+    text,
+    queryText: isSubmitted || !typedQuery ? typedQuery : debouncedQuery,
+    changeText: newText => setInput({ text: newText, isSubmitted: false }),
+    submitText: newText => {
+      setInput({ text: newText, isSubmitted: true });
+      return toQueryText(newText);
+    },
   };
-
-  const submitText = newText => {
-    setText(newText);
-    setQueryText(toQueryText(newText));
-    return toQueryText(newText);
-  };
-
-  return { text, queryText, changeText, submitText };
 };

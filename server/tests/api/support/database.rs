@@ -4,6 +4,7 @@ use url::Url;
 use uuid::Uuid;
 
 use crate::dev_config::DEFAULT_DATABASE_URL;
+use crate::utf8_database::create_database;
 
 /// A migrated database on the server of `DATABASE_URL`, dropped with this value.
 pub struct TestDatabase {
@@ -15,7 +16,7 @@ impl TestDatabase {
         let base_url = std::env::var("DATABASE_URL").unwrap_or(DEFAULT_DATABASE_URL.into());
         let mut url = Url::parse(&base_url).unwrap();
         url.set_path(&format!("shila_test_{}", Uuid::new_v4().simple()));
-        Postgres::create_database(url.as_str())
+        create_database(url.as_str())
             .await
             .expect("PostgreSQL is reachable at DATABASE_URL");
         let database = Self { url: url.into() };
