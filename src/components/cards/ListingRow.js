@@ -14,10 +14,7 @@ export const ListingRow = ({ listing, onOpen }) => {
   useTranslation();
   const openListing = useOpenListing();
   const cityId = useCityId();
-  const seller = joinDetails([
-    listing.firmName,
-    listing.city !== cityId && getCityName(listing.city),
-  ]);
+  const otherCity = listing.city !== cityId && getCityName(listing.city);
 
   const handlePress = () => {
     onOpen?.();
@@ -27,7 +24,11 @@ export const ListingRow = ({ listing, onOpen }) => {
   return (
     <Card
       label={listing.title}
-      accessibilityHint={joinDetails([seller, formatPrice(listing)])}
+      accessibilityHint={joinDetails([
+        listing.firmName,
+        otherCity,
+        formatPrice(listing),
+      ])}
       onPress={handlePress}
       style={styles.card}
     >
@@ -36,7 +37,16 @@ export const ListingRow = ({ listing, onOpen }) => {
         <Text variant="label" numberOfLines={2}>
           {listing.title}
         </Text>
-        <VerifiedFirmName name={seller} />
+        <VerifiedFirmName name={listing.firmName} />
+        {otherCity && (
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            numberOfLines={1}
+          >
+            {otherCity}
+          </Text>
+        )}
         <PriceText
           variant="label"
           priceMin={listing.priceMin}

@@ -23,7 +23,7 @@ const EXAMPLES_BY_TAB = {
     'makrana',
     'blackGranite',
     'kota',
-    'italianMarble',
+    'greenMarble',
     'countertop',
     'temple',
   ],

@@ -42,11 +42,13 @@ pub async fn list_entry_keys(
     cursor: Option<TimeCursor>,
     row_limit: i64,
 ) -> sqlx::Result<Vec<TimeCursor>> {
+    // OFFSET 0 keeps the planner from hashing every resolved report for one page.
     sqlx::query_as!(
         TimeCursor,
         "SELECT created_at AS time, id FROM audit_entries
          WHERE ($1::report_status IS NULL OR EXISTS (
-                   SELECT FROM reports WHERE audit_entry_id = audit_entries.id AND status = $1))
+                   SELECT FROM reports WHERE audit_entry_id = audit_entries.id AND status = $1
+                   OFFSET 0))
            AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
          ORDER BY created_at DESC, id DESC
          LIMIT $4",
