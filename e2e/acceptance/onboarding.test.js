@@ -92,7 +92,7 @@ test('the draft and its step survive a restart', async () => {
   await completeIdentityStep();
   await fillField('Address', '7 Quarry Lane');
 
-  await app.restart();
+  await app.restart({ route: ['Account'] });
   await pressButton('Become a seller');
 
   expect(await screen.findByLabelText('Address')).toHaveDisplayValue(
@@ -131,7 +131,7 @@ describe('Edit Profile', () => {
     await renderApp({ user: seller, route: ['EditProfile'] });
 
     await userEvent.press(
-      await screen.findByRole('checkbox', { name: 'Select all of India' }),
+      await screen.findByRole('checkbox', { name: 'All of India' }),
     );
     await pressButton('Save');
 

@@ -21,6 +21,7 @@ const BlockCard = ({ block }) => {
       <ListRow
         leading={<Avatar name={block.name} />}
         title={block.name ?? formatPhoneNumber(block.buyerPhone)}
+        maxTitleLines={3}
         subtitle={joinDetails([
           t(
             block.initiator === 'firm'

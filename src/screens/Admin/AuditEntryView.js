@@ -24,7 +24,7 @@ export const AuditEntryView = ({ entry, targetName }) => {
       <IconCircle {...ACTION_ICONS[entry.action]} />
       <View style={styles.text}>
         <Text variant="label">{t(`admin.actions.${entry.action}`)}</Text>
-        {Boolean(targetName) && <Text>{targetName}</Text>}
+        {Boolean(targetName) && <Text numberOfLines={3}>{targetName}</Text>}
         {Boolean(entry.reason) && (
           <Text color={colors.textSecondary}>{entry.reason}</Text>
         )}

@@ -66,7 +66,9 @@ export const ReasonSheet = ({ action, targetName, onSubmit, onClose }) => {
         }
       >
         <View style={styles.presets}>
-          <Text variant="label">{targetName}</Text>
+          <Text variant="label" numberOfLines={2}>
+            {targetName}
+          </Text>
           <Text variant="caption" color={colors.textSecondary}>
             {t(`admin.sheet.${action}.hint`)}
           </Text>

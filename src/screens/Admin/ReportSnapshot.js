@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
+  ImagePill,
   PriceText,
   RemoteImage,
   Text,
@@ -15,31 +16,25 @@ import { joinDetails } from '../../utils';
 
 const COLLAPSED_LINE_COUNT = 2;
 
-const SnapshotImages = ({ imageUrls, thumbnailUrls }) => {
+const SnapshotCover = ({ imageUrls, thumbnailUrls }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.images}
+    <Touchable
+      label={t('admin.reports.viewPhotos')}
+      onPress={() =>
+        navigation.navigate(ROUTES.ImageViewer, {
+          urls: imageUrls,
+          initialIndex: 0,
+        })
+      }
     >
-      {thumbnailUrls.map((url, index) => (
-        <Touchable
-          key={index}
-          label={t('admin.reports.viewPhoto', { number: index + 1 })}
-          onPress={() =>
-            navigation.navigate(ROUTES.ImageViewer, {
-              urls: imageUrls,
-              initialIndex: index,
-            })
-          }
-        >
-          <RemoteImage url={url} style={styles.image} />
-        </Touchable>
-      ))}
-    </ScrollView>
+      <RemoteImage url={thumbnailUrls[0]} style={styles.image} />
+      {imageUrls.length > 1 && (
+        <ImagePill label={`+${imageUrls.length - 1}`} style={styles.pill} />
+      )}
+    </Touchable>
   );
 };
 
@@ -54,16 +49,18 @@ export const ReportSnapshot = ({ snapshot, targetType }) => {
 
   return (
     <View style={styles.snapshot}>
-      {snapshot.imageUrls.length > 0 && <SnapshotImages {...snapshot} />}
-      <View style={styles.text}>
-        <Text variant="subheading">{snapshot.title}</Text>
-        <Text variant="caption" color={colors.textSecondary}>
-          {joinDetails([
-            isListing && snapshot.firmName,
-            getCityName(snapshot.city),
-          ])}
-        </Text>
-        {isListing && <PriceText variant="label" {...snapshot} />}
+      <View style={styles.summary}>
+        {snapshot.imageUrls.length > 0 && <SnapshotCover {...snapshot} />}
+        <View style={styles.text}>
+          <Text variant="label">{snapshot.title}</Text>
+          <Text variant="caption" color={colors.textSecondary}>
+            {joinDetails([
+              isListing && snapshot.firmName,
+              getCityName(snapshot.city),
+            ])}
+          </Text>
+          {isListing && <PriceText variant="label" {...snapshot} />}
+        </View>
       </View>
       {body !== '' && (
         <Touchable
@@ -86,8 +83,9 @@ export const ReportSnapshot = ({ snapshot, targetType }) => {
 
 const styles = StyleSheet.create({
   snapshot: { gap: spacing.sm },
-  text: { gap: spacing.xxs },
-  images: { gap: spacing.sm },
+  text: { flex: 1, gap: spacing.xxs },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  pill: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
   image: {
     width: sizes.uploadThumbnail,
     height: sizes.uploadThumbnail,
