@@ -40,7 +40,8 @@ BEGIN
     END LOOP;
     RETURN keys;
 END
-$$;
+-- An index calls this function, and pg_restore builds indexes with an empty search_path.
+$$ SET search_path FROM CURRENT;
 
 -- The trade's vocabulary, and every other word of a listing or firm that has been public. Only
 -- trade words are unique, so concurrent publishers of a new word never wait for each other.

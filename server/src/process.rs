@@ -4,6 +4,10 @@ use std::process::ExitCode;
 
 use tokio::signal::unix::{SignalKind, signal};
 
+/// glibc's allocator keeps freed hash and image buffers in each thread's arena, without a bound.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 /// Returns a future that completes on SIGINT or SIGTERM.
 pub fn wait_for_shutdown_signal() -> std::io::Result<impl Future<Output = ()>> {
     let mut interrupt = signal(SignalKind::interrupt())?;

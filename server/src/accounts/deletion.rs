@@ -7,7 +7,7 @@ use sqlx::PgConnection;
 use crate::error::ApiResult;
 use crate::ids::UserId;
 use crate::state::AppState;
-use crate::{jobs, media, moderation, previews, realtime};
+use crate::{jobs, media, moderation, previews, realtime, search};
 
 pub async fn delete_account(
     state: &AppState,
@@ -83,5 +83,6 @@ async fn purge_account(state: &AppState, user_id: UserId) -> ApiResult<()> {
     sqlx::query!("DELETE FROM users WHERE id = $1", user_id.0)
         .execute(&mut *transaction)
         .await?;
-    Ok(transaction.commit().await?)
+    transaction.commit().await?;
+    Ok(search::cleanup::delete_unused_words(&state.pool).await?)
 }

@@ -1,6 +1,7 @@
 //! Text search over listings, firms and categories. docs/search.md describes the design.
 
 mod city_mention;
+pub mod cleanup;
 mod interpretation;
 mod lexicon;
 pub mod model;

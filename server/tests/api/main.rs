@@ -10,6 +10,7 @@ mod support;
 mod utf8_database;
 
 mod access;
+mod account_deletion;
 mod auth;
 mod blocks;
 mod browse;
