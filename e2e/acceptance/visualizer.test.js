@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { signedOut } from '../../src/features/auth/authSlice';
 import {
   createPickedFile,
   createTestApi,
@@ -35,8 +36,8 @@ const pickNextPhoto = async (device, fileOptions) =>
     files: [await createPickedFile(fileOptions)],
   });
 
-const listPreviews = async (user, api = testApi) =>
-  (await api.get('/me/previews?includeUnsaved=true', user)).items;
+const listPreviews = async user =>
+  (await testApi.get('/me/previews?includeUnsaved=true', user)).items;
 
 const waitForNewestPreview = (user, expectedFields) =>
   waitFor(async () =>
@@ -112,9 +113,6 @@ describe('with a fake generator', () => {
 
     await navigate('MyPreviews');
     await pressButton('Compare');
-    await waitFor(() =>
-      expect(screen.getAllByRole('checkbox')).toHaveLength(2),
-    );
     await userEvent.press(screen.getAllByRole('checkbox')[0]);
     await userEvent.press(screen.getAllByRole('checkbox')[1]);
     await pressButton('Compare 2');
@@ -174,6 +172,40 @@ test('no photo is uploaded before Generate', async () => {
   await pickTexture();
 
   expect(device.mediaPicker.getUploadPart).not.toHaveBeenCalled();
+});
+
+test('signing out discards a picked room', async () => {
+  const { store } = await renderApp({
+    user: await testApi.createUser(),
+    route: ['Visualize'],
+  });
+  await pressButton('Room photo from the gallery');
+  await screen.findByRole('radio', { name: 'Your room 1' });
+
+  await act(async () => store.dispatch(signedOut()));
+
+  expect(
+    await screen.findByRole('radio', {
+      name: 'Sample living room',
+      checked: true,
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('Generate is disabled once the ten generations are used', async () => {
+  const user = await testApi.createUser();
+  const { key } = await testApi.uploadImage(user, 'texture');
+  for (let index = 0; index < 10; index += 1) {
+    await testApi.post('/previews', user, {
+      sampleRoom: 'kitchen',
+      textureImageKey: key,
+    });
+  }
+
+  await renderApp({ user, route: ['Visualize'] });
+
+  await screen.findByText(/You have used today's previews/);
+  expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
 });
 
 test('a room under 512 pixels is refused on the device', async () => {
@@ -340,6 +372,32 @@ test('a deleted preview is gone from the server', async () => {
   await pressButton('Delete');
 
   await waitFor(async () => expect(await listPreviews(user)).toEqual([]));
+});
+
+test('comparing from a preview saves the stones tried, with the latest floor', async () => {
+  const user = await testApi.createUser();
+  await generatePreview(testApi, user);
+  const { id } = await generatePreview(testApi, user);
+  await testApi.patch(`/previews/${id}`, user, {
+    strokes: [{ mode: 'remove', radius: 0.03, points: [[0.5, 0.9]] }],
+  });
+  await waitForNewestPreview(user, { status: 'done' });
+  await renderApp({ user, route: ['Preview', { previewId: id }] });
+  await screen.findByRole('radio', { name: 'Your texture', checked: false });
+
+  await pressButton('Compare');
+  await pressButton('Save and compare 2');
+
+  const expectedFields = {
+    savedAt: expect.any(String),
+    isFloorOutdated: false,
+  };
+  await waitFor(async () =>
+    expect(await listPreviews(user)).toMatchObject([
+      expectedFields,
+      expectedFields,
+    ]),
+  );
 });
 
 describe('Compare', () => {

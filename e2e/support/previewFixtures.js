@@ -15,9 +15,10 @@ const getRoomPath = id =>
 const generatePreview = async (api, session, fields = {}) => {
   let preview = await api.post('/previews', session, {
     sampleRoom: fields.roomImageKey ? undefined : 'living-room',
-    textureImageKey: fields.sourceListingId
-      ? undefined
-      : (await api.uploadImage(session, 'texture')).key,
+    textureImageKey:
+      fields.sourceListingId || fields.textureImageKey
+        ? undefined
+        : (await api.uploadImage(session, 'texture')).key,
     ...fields,
   });
   while (preview.status === 'pending') {
@@ -34,4 +35,14 @@ const generateSavedPreview = async (api, session, fields) => {
 
 const readRoomPhoto = id => fs.readFileSync(getRoomPath(id));
 
-module.exports = { generatePreview, generateSavedPreview, readRoomPhoto };
+const readStonePhoto = slug =>
+  fs.readFileSync(
+    path.join(SERVER_DIRECTORY, 'dev/assets/stones', `${slug}.jpg`),
+  );
+
+module.exports = {
+  generatePreview,
+  generateSavedPreview,
+  readRoomPhoto,
+  readStonePhoto,
+};

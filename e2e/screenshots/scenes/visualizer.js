@@ -1,5 +1,8 @@
 const { navigate } = require('../../support/preview');
-const { generateSavedPreview } = require('../../support/previewFixtures');
+const {
+  generateSavedPreview,
+  readStonePhoto,
+} = require('../../support/previewFixtures');
 
 const STONE_QUERIES = ['color=black', 'color=white', 'color=green'];
 
@@ -18,7 +21,14 @@ const getLibrary = api => {
         }),
       );
     }
-    previews.push(await generateSavedPreview(api, session));
+    const { key } = await api.uploadImage(
+      session,
+      'texture',
+      readStonePhoto('classic-travertine'),
+    );
+    previews.push(
+      await generateSavedPreview(api, session, { textureImageKey: key }),
+    );
     return { session, previews };
   };
   libraryPromise ??= createLibrary();

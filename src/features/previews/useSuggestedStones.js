@@ -21,6 +21,6 @@ export const useSuggestedStones = () => {
     stones: deduplicateStones(
       listings.filter(isFlooring).map(createListingStone),
     ),
-    isLoading: query.isLoading,
+    query,
   };
 };

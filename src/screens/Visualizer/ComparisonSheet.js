@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Grid, OfflineHint, Text } from '../../components/common';
 import { BottomSheet } from '../../components/modals';
 import { colors } from '../../constants';
+import { useIsOnline } from '../../features/connectivity/useIsOnline';
 import {
   canToggle,
   isSelected,
@@ -19,18 +20,27 @@ import { PreviewCard } from './PreviewCard';
 export const ComparisonSheet = ({ previews, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { updatePreview, isUpdating } = usePreviewUpdate();
   const [selection, setSelection] = useState(() =>
     previews.slice(0, MAX_COMPARED_COUNT),
   );
-  const unsavedPreviews = previews.filter(
-    preview => isSelected(selection, preview) && !preview.savedAt,
+  const selectedPreviews = previews.filter(preview =>
+    isSelected(selection, preview),
   );
-  const needsSaving = unsavedPreviews.length > 0;
+  const needsSaving = selectedPreviews.some(({ savedAt }) => !savedAt);
 
   const openComparison = async () => {
+    // A stone tried before the floor was corrected is rendered again, so that all match.
     const outcomes = await Promise.all(
-      unsavedPreviews.map(({ id }) => updatePreview(id, { saved: true })),
+      selectedPreviews
+        .filter(
+          ({ savedAt, isFloorOutdated }) =>
+            !savedAt || (isFloorOutdated && isOnline),
+        )
+        .map(({ id, isFloorOutdated }) =>
+          updatePreview(id, { saved: true, retry: isFloorOutdated }),
+        ),
     );
     onClose();
     if (outcomes.every(Boolean)) {

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -32,9 +32,7 @@ import { RoomPicker } from './RoomPicker';
 import { SelectedStoneCard } from './SelectedStoneCard';
 import { StonePicker } from './StonePicker';
 
-/** The Visualize tab, and the screen that a product opens with its `listingId`. */
-export const NewPreviewScreen = ({ navigation, route }) => {
-  const listingId = route.params?.listingId;
+const NewPreviewForm = ({ navigation, listingId }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const requireSignIn = useRequireSignIn();
@@ -115,20 +113,19 @@ export const NewPreviewScreen = ({ navigation, route }) => {
         <StonePicker
           stones={isStoneOffered ? offeredStones : [stone, ...offeredStones]}
           selectedId={stone?.id}
-          isLoading={suggestions.isLoading}
+          isLoading={suggestions.query.isLoading}
           onSelect={setChosenStone}
         >
           {stone && (
             <SelectedStoneCard stone={stone} onChange={setChosenStone} />
           )}
-          {!stone && listingId && (
+          {!stone && (
             <SectionQueryView
-              query={listingQuery}
+              query={listingId ? listingQuery : suggestions.query}
               skeleton={<RowsSkeleton rowCount={1} />}
-            />
-          )}
-          {!stone && !listingId && !suggestions.isLoading && (
-            <Notice message={t('visualizer.stone.required')} />
+            >
+              {() => <Notice message={t('visualizer.stone.required')} />}
+            </SectionQueryView>
           )}
         </StonePicker>
       </View>
@@ -137,6 +134,26 @@ export const NewPreviewScreen = ({ navigation, route }) => {
         {t('visualizer.tip')}
       </Text>
     </Screen>
+  );
+};
+
+/** The Visualize tab, and the screen that a product opens with its `listingId`. */
+export const NewPreviewScreen = ({ navigation, route }) => {
+  const userId = useCurrentUser()?.id;
+  const [signOutCount, setSignOutCount] = useState(0);
+
+  // The tab stays mounted: its picked photos must survive a sign-in, but not a sign-out.
+  useEffect(
+    () => (userId ? () => setSignOutCount(count => count + 1) : undefined),
+    [userId],
+  );
+
+  return (
+    <NewPreviewForm
+      key={signOutCount}
+      navigation={navigation}
+      listingId={route.params?.listingId}
+    />
   );
 };
 

@@ -70,7 +70,7 @@ export const OtherStones = ({
         ])}
         selectedId={stone.id}
         triedIds={triedStones.map(({ id }) => id).filter(id => id !== stone.id)}
-        isLoading={suggestions.isLoading}
+        isLoading={suggestions.query.isLoading}
         disabled={disabled}
         onSelect={selectStone}
       >
