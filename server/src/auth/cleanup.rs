@@ -6,7 +6,7 @@ use crate::jobs;
 
 /// Deletes expired sessions, sign-in codes and quota counters.
 #[derive(Serialize, Deserialize)]
-pub struct DeleteExpiredRows {}
+pub struct DeleteExpiredRows;
 
 impl TaskHandler for DeleteExpiredRows {
     const IDENTIFIER: &'static str = "delete_expired_rows";

@@ -43,6 +43,7 @@ fn define_general_jobs() -> anyhow::Result<WorkerOptions> {
         .define_job::<PurgeAccount>()
         .define_job::<SendEnquiryAlert>()
         .define_job::<SendModeratorMail>()
+        // A cron job's payload is null, which only a unit struct accepts.
         .with_cron(Cron::hourly_at::<DeleteExpiredRows>(10)?)
         .with_cron(Cron::hourly_at::<DeleteExpiredPreviews>(25)?)
         .with_cron(Cron::hourly_at::<DeleteUnusedFiles>(40)?))

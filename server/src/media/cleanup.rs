@@ -54,7 +54,7 @@ pub async fn enqueue_object_deletion(
 }
 
 #[derive(Serialize, Deserialize)]
-pub struct DeleteUnusedFiles {}
+pub struct DeleteUnusedFiles;
 
 impl TaskHandler for DeleteUnusedFiles {
     const IDENTIFIER: &'static str = "delete_unused_files";

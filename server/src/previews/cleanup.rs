@@ -72,7 +72,7 @@ pub async fn delete_expired_previews(pool: &PgPool) -> sqlx::Result<()> {
 }
 
 #[derive(Serialize, Deserialize)]
-pub struct DeleteExpiredPreviews {}
+pub struct DeleteExpiredPreviews;
 
 impl TaskHandler for DeleteExpiredPreviews {
     const IDENTIFIER: &'static str = "delete_expired_previews";
