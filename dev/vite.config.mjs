@@ -52,7 +52,12 @@ export default defineConfig({
     'process.env.NODE_ENV': '"development"',
   },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      {
+        find: /^react-native$/,
+        replacement: resolvePath('preview/reactNative.js'),
+      },
+    ],
     extensions: EXTENSIONS,
   },
   optimizeDeps: {

@@ -6,7 +6,6 @@ const { ROOT_DIRECTORY } = require('../../dev/settings');
 const { createTestApi } = require('../support/fixtures');
 const { launchBrowser, startPreview } = require('../support/preview');
 const { startTestServer } = require('../support/testServer');
-const { scaleText } = require('./pageScripts');
 const { loadScenes, visitScene } = require('./scene');
 const { STATES } = require('./states');
 
@@ -58,14 +57,10 @@ const listVariants = () => {
 
 const captureVariant = async (environment, variant, sizes) => {
   const name = `${variant.scene.name}.${variant.stateName}.${variant.language}`;
-  const { textScale } = STATES[variant.stateName];
   const problems = await visitScene(
     environment,
     { ...variant, viewport: VIEWPORTS[sizes[0]] },
     async (page, waitForIdle) => {
-      if (textScale) {
-        await page.evaluate(scaleText, textScale);
-      }
       for (const size of sizes) {
         await page.setViewportSize(VIEWPORTS[size]);
         await waitForIdle();

@@ -8,7 +8,7 @@ const {
   openApp,
   setOnline,
 } = require('../support/preview');
-const { findUnlabelledControls } = require('./pageScripts');
+const { findUnlabelledControls, setFontScale } = require('./pageScripts');
 const { STATES } = require('./states');
 
 /**
@@ -120,6 +120,7 @@ const visitScene = async (
   );
 
   try {
+    await page.addInitScript(setFontScale, state.fontScale);
     if (state.handleRequest) {
       await page.route('**', route =>
         isAffected(route.request())

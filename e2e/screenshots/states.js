@@ -43,7 +43,7 @@ const STATES = {
   },
   offline: { offline: 'after' },
   uncached: { handleRequest: route => route.abort(), offline: 'before' },
-  long: { handleRequest: rewriteResponse(lengthenText), textScale: 1.3 },
+  long: { handleRequest: rewriteResponse(lengthenText), fontScale: 1.3 },
 };
 
 module.exports = { STATES };
