@@ -10,6 +10,43 @@ const isModerator = user => Boolean(user?.roles.includes('moderator'));
  *   requiresSignIn?: boolean, isVisible?: (user: object | null) => boolean}[]>}
  */
 export const ACCOUNT_LINKS = {
+  moderation: [
+    {
+      titleKey: 'admin.verifications.title',
+      icon: 'check-decagram-outline',
+      route: ROUTES.AdminVerifications,
+      isVisible: isModerator,
+    },
+    {
+      titleKey: 'admin.reports.title',
+      icon: 'flag-outline',
+      route: ROUTES.AdminReports,
+      isVisible: isModerator,
+    },
+    {
+      titleKey: 'admin.auditLog.title',
+      icon: 'history',
+      route: ROUTES.AdminAuditLog,
+      isVisible: isModerator,
+    },
+  ],
+
+  business: [
+    {
+      titleKey: 'dashboard.title',
+      icon: 'storefront-outline',
+      route: ROUTES.SellerDashboard,
+      isVisible: user => Boolean(user?.firmId),
+    },
+    {
+      titleKey: 'profile.becomeSeller',
+      icon: 'store-plus-outline',
+      route: ROUTES.SellerOnboarding,
+      requiresSignIn: true,
+      isVisible: user => !user?.firmId,
+    },
+  ],
+
   activity: [
     {
       titleKey: 'enquiries.mine',
@@ -34,43 +71,6 @@ export const ACCOUNT_LINKS = {
       icon: 'cancel',
       route: ROUTES.BlockedList,
       isVisible: Boolean,
-    },
-  ],
-
-  business: [
-    {
-      titleKey: 'dashboard.title',
-      icon: 'storefront-outline',
-      route: ROUTES.SellerDashboard,
-      isVisible: user => Boolean(user?.firmId),
-    },
-    {
-      titleKey: 'profile.becomeSeller',
-      icon: 'store-plus-outline',
-      route: ROUTES.SellerOnboarding,
-      requiresSignIn: true,
-      isVisible: user => !user?.firmId,
-    },
-  ],
-
-  moderation: [
-    {
-      titleKey: 'admin.verifications.title',
-      icon: 'check-decagram-outline',
-      route: ROUTES.AdminVerifications,
-      isVisible: isModerator,
-    },
-    {
-      titleKey: 'admin.reports.title',
-      icon: 'flag-outline',
-      route: ROUTES.AdminReports,
-      isVisible: isModerator,
-    },
-    {
-      titleKey: 'admin.auditLog.title',
-      icon: 'history',
-      route: ROUTES.AdminAuditLog,
-      isVisible: isModerator,
     },
   ],
 };

@@ -93,6 +93,13 @@ const DashboardContent = ({ firm, figuresQuery }) => {
       >
         {renderFigures}
       </SectionQueryView>
+      {!isSuspended && (
+        <Button
+          icon="plus"
+          label={t('dashboard.addListing')}
+          onPress={() => navigation.navigate(ROUTES.ListingEditor)}
+        />
+      )}
       <ListGroup>
         <ListRow
           icon="view-grid-outline"
@@ -112,13 +119,6 @@ const DashboardContent = ({ firm, figuresQuery }) => {
           />
         )}
       </ListGroup>
-      {!isSuspended && (
-        <Button
-          icon="plus"
-          label={t('dashboard.addListing')}
-          onPress={() => navigation.navigate(ROUTES.ListingEditor)}
-        />
-      )}
       <TopListings listings={figuresQuery.currentData?.topListings ?? []} />
       {hasBeenApproved && !isSuspended && <SmsAlertSwitch firm={firm} />}
     </>

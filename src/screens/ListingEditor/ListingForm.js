@@ -66,7 +66,6 @@ export const ListingForm = ({
   return (
     <FormScreen
       form={form}
-      light
       confirmDiscard={false}
       header={
         <Header
