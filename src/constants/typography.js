@@ -25,3 +25,6 @@ export const textVariants = {
 
 /** Devanagari vowel signs extend above and below the Latin line box. */
 export const DEVANAGARI_LINE_HEIGHT_RATIO = 1.55;
+
+/** Noto Sans Devanagari looks smaller than Montserrat at the same font size. */
+export const DEVANAGARI_FONT_SIZE_INCREMENT = 1;

@@ -39,13 +39,21 @@ export const ListingRow = ({ listing, onOpen }) => {
         </Text>
         <VerifiedFirmName name={listing.firmName} />
         {otherCity && (
-          <Text
-            variant="caption"
-            color={colors.textSecondary}
-            numberOfLines={1}
-          >
-            {otherCity}
-          </Text>
+          <View style={styles.city}>
+            <Icon
+              name="map-marker-outline"
+              size="xs"
+              color={colors.textSecondary}
+            />
+            <Text
+              variant="caption"
+              color={colors.textSecondary}
+              numberOfLines={1}
+              style={styles.cityName}
+            >
+              {otherCity}
+            </Text>
+          </View>
         )}
         <PriceText
           variant="label"
@@ -67,4 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
   },
   text: { flex: 1, gap: spacing.xxs },
+  city: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  cityName: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { Children, createContext, useContext, useMemo } from 'react';
 import { Text as NativeText } from 'react-native';
 import {
   colors,
+  DEVANAGARI_FONT_SIZE_INCREMENT,
   DEVANAGARI_LINE_HEIGHT_RATIO,
   fontFamilies,
   textVariants,
@@ -42,13 +43,14 @@ export const Text = ({
   const content = Children.toArray(children)
     .filter(child => typeof child === 'string')
     .join('');
+  const isDevanagari = hasDevanagari(content);
   const textStyle = {
     color: resolved.color,
     fontFamily: getFontFamily(content, weight ?? defaultWeight),
-    fontSize,
+    fontSize: fontSize + (isDevanagari ? DEVANAGARI_FONT_SIZE_INCREMENT : 0),
     // On a phone, a nested line height would replace that of the whole line.
     ...(!parent && {
-      lineHeight: hasDevanagari(content)
+      lineHeight: isDevanagari
         ? Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO)
         : lineHeight,
     }),
