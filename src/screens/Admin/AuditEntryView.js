@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle, StatusChip, Text } from '../../components/common';
 import { colors, spacing } from '../../constants';
+import { formatPhoneNumber } from '../../features/auth/phone';
 import { formatRelativeTime, joinDetails } from '../../utils';
 import { UndoButton } from './UndoButton';
 
@@ -30,7 +31,10 @@ export const AuditEntryView = ({ entry, targetName }) => {
         )}
         <Text variant="caption" color={colors.textSecondary}>
           {joinDetails([
-            entry.moderatorName ?? t('admin.deletedAccount'),
+            // `moderatorName` is a phone number unless the moderator has set a name.
+            entry.moderatorName
+              ? formatPhoneNumber(entry.moderatorName)
+              : t('admin.deletedAccount'),
             formatRelativeTime(entry.createdAt),
           ])}
         </Text>
