@@ -92,7 +92,7 @@ CREATE TABLE listings (
     CHECK (status <> 'published' OR cardinality(image_keys) > 0)
 );
 
-CREATE INDEX listings_firm_id ON listings (firm_id, created_at DESC, id DESC) INCLUDE (status);
+CREATE INDEX listings_firm_id ON listings (firm_id, created_at DESC, id DESC);
 -- Finds the listings that show a file, for every public media request.
 CREATE INDEX listings_media_keys ON listings USING gin ((image_keys || video_keys))
 WITH (fastupdate = off);

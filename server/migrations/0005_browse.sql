@@ -49,6 +49,10 @@ CREATE INDEX listings_category_price_desc ON listings (
     price_asc_key, max_sqft_paise, city
 ) WHERE status = 'published';
 
+-- A firm's profile. Its other orders sort the firm's few thousand listings at most.
+CREATE INDEX listings_firm_newest ON listings (firm_id, newest_key, id, kind, category_id)
+WHERE status = 'published';
+
 -- For filter combinations too rare to meet early in a sort order.
 CREATE INDEX listings_attributes ON listings (
     stone_type, category_id, finish, color, thickness_mm, price_asc_key, max_sqft_paise

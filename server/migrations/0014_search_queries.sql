@@ -48,8 +48,10 @@ RETURNS TABLE (
 #variable_conflict use_column
 DECLARE
     query_words text[] := split_search_words(query_text);
+    last_completion text;
     is_last_word boolean;
     is_trade_match boolean;
+    has_trade_completion boolean;
     is_known boolean;
 BEGIN
     FOR position IN 1..cardinality(query_words) LOOP
@@ -65,21 +67,33 @@ BEGIN
         -- A short last word may be the start of another: "ka" of "kadappa", "tan" of "tandur".
         CONTINUE WHEN is_trade_match AND (NOT is_last_word OR length(query_word) > 3);
 
-        -- The word itself and, from two characters on, its completions.
+        -- Completions begin at two characters.
+        last_completion := query_word || CASE WHEN length(query_word) > 1 THEN U&'\FFFF' ELSE '' END;
         RETURN QUERY
-        SELECT word_index, query_word, word, term, is_trade_word, frequency
+        SELECT word_index, query_word, word, term, true, frequency
         FROM (
-            SELECT * FROM (
-                SELECT DISTINCT ON (term) word, term, is_trade_word FROM search_words
-                WHERE word >= query_word
-                  AND word <= query_word || CASE WHEN length(query_word) > 1 THEN U&'\FFFF' ELSE '' END
-                ORDER BY term, word <> query_word, word <> term, length(word)
-            ) AS completions
-            ORDER BY word <> query_word, NOT is_trade_word, word <> term, length(word)
-            LIMIT 12
-        ) AS candidates, find_visible_term(term, tab);
+            SELECT DISTINCT ON (term) word, term FROM trade_words
+            WHERE word > query_word AND word <= last_completion
+            ORDER BY term, word <> term, length(word)
+        ) AS completions, find_visible_term(term, tab);
+        has_trade_completion := FOUND;
+        CONTINUE WHEN is_trade_match;
+
+        -- The word itself and its other completions, fewer of them beside a trade word.
+        RETURN QUERY
+        SELECT word_index, query_word, word, term, false, frequency
+        FROM (
+            SELECT word, term FROM (
+                SELECT DISTINCT word, term FROM search_words
+                WHERE word BETWEEN query_word AND last_completion AND NOT is_trade_word
+                ORDER BY word LIMIT 40
+            ) AS first_completions
+            ORDER BY length(word)
+        ) AS completions, find_visible_term(term, tab)
+        LIMIT CASE WHEN has_trade_completion AND tab <> 'firms' THEN 2 ELSE 8 END;
         is_known := FOUND AND is_last_word;
-        CONTINUE WHEN is_trade_match OR length(query_word) < 3 OR query_word ~ '[0-9]';
+        CONTINUE WHEN (has_trade_completion AND is_last_word)
+            OR length(query_word) < 3 OR query_word ~ '[0-9]';
 
         -- Near spellings. A word that is already known needs only trade words and the other script.
         RETURN QUERY

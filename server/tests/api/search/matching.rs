@@ -156,6 +156,22 @@ async fn a_sellers_misspelling_does_not_hide_the_standard_spelling() {
 }
 
 #[tokio::test]
+async fn the_completions_of_a_prefix_merge_into_one_order_across_pages() {
+    let titles = [
+        "Zebra",
+        "Zenith",
+        "Zebra Zenith",
+        "Zebra Dune",
+        "Zenith Dune",
+    ];
+    let listings = titles.map(|title| json!({ "title": title }));
+    let (app, _) = TestApp::start_with_listings(json!(listings)).await;
+    let mut found_titles = app.list_titles_by_page("/search?q=ze").await;
+    found_titles.reverse();
+    assert_eq!(found_titles, titles);
+}
+
+#[tokio::test]
 async fn operators_and_control_characters_are_plain_separators() {
     let app = start_market().await;
     for noise in ["'", "\"", "%", "_", "\\", "&|!():*<->", "🪨", "\0", "');--"] {
