@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import openApiDocument from '../../server/openapi.json';
 import {
   FINISHES,
   FIRM_TYPES,
@@ -50,4 +53,34 @@ test.each([
   ['state', GST_STATE_CODES],
 ])('every %s value has a label', (enumName, values) => {
   expect(Object.keys(en.enums[enumName]).sort()).toEqual([...values].sort());
+});
+
+describe('server errors', () => {
+  const SOURCE_DIRECTORY = path.join(__dirname, '../../server/src');
+  // Field codes are string literals, which the OpenAPI document does not list.
+  const FIELD_CODE =
+    /(?:(?:invalid_field|with_field)\([^,()]+,\s*|ValidationError::new\(|\bcode(?::| =) |_COUNT, )"([a-z_]+)"/g;
+
+  const readFieldCodes = () =>
+    readdirSync(SOURCE_DIRECTORY, { recursive: true })
+      .filter(fileName => fileName.endsWith('.rs'))
+      .map(fileName =>
+        readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8'),
+      )
+      .flatMap(source =>
+        [...source.matchAll(FIELD_CODE)].map(match => match[1]),
+      );
+  const findUntranslated = codes => codes.filter(code => !en.errors[code]);
+
+  test('every error code has a translation', () => {
+    expect(
+      findUntranslated(openApiDocument.components.schemas.ErrorCode.enum),
+    ).toEqual([]);
+  });
+
+  test('every field code has a translation', () => {
+    const fieldCodes = readFieldCodes();
+    expect(fieldCodes).toContain('required');
+    expect(findUntranslated(fieldCodes)).toEqual([]);
+  });
 });

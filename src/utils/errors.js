@@ -2,7 +2,7 @@ import { i18n } from '../i18n';
 import { formatDuration } from './time';
 
 const FALLBACK_CODES_BY_STATUS = {
-  401: 'unauthorized',
+  401: 'not_signed_in',
   403: 'forbidden',
   404: 'not_found',
   413: 'payload_too_large',
@@ -19,7 +19,7 @@ const describeError = ({ status, code, message }) => {
     return translation;
   }
   if (status >= 500) {
-    return i18n.t('errors.server');
+    return i18n.t('errors.internal_error');
   }
   // The server's message is English. Without a status, it is an exception's.
   if (status >= 400 && message && i18n.language === 'en') {
