@@ -1,18 +1,14 @@
 import { i18n } from '../../i18n';
-import { formatQuantity, formatThickness } from '../../utils';
+import { formatQuantity, formatThickness, getEnumLabel } from '../../utils';
 import { getCityName } from '../city/cities';
-
-const translateValue = (enumName, value) =>
-  value && i18n.t(`enums.${enumName}.${value}`);
 
 const FORMATTERS_BY_LABEL_KEY = {
   'shortlist.seller': listing => listing.firm.name,
-  'listing.stoneType': listing =>
-    translateValue('stoneType', listing.stoneType),
-  'listing.finish': listing => translateValue('finish', listing.finish),
+  'listing.stoneType': listing => getEnumLabel('stoneType', listing.stoneType),
+  'listing.finish': listing => getEnumLabel('finish', listing.finish),
   'listing.thickness': listing =>
     listing.thicknessMm && formatThickness(listing.thicknessMm),
-  'listing.color': listing => translateValue('color', listing.color),
+  'listing.color': listing => getEnumLabel('color', listing.color),
   'listing.stock': ({ stockSqft }) =>
     Number.isFinite(stockSqft) && formatQuantity(stockSqft, 'sqft'),
   'shortlist.minOrder': listing => listing.minOrder,

@@ -1,27 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { api } from '../../store';
+import { api, fetchExistingResources } from '../../store';
 import {
   applyShortlistChanges,
+  getSendableChanges,
   selectShortlistChanges,
 } from './shortlistSlice';
-
-/** Fetches each listing's detail, and omits those that are no longer visible. */
-const fetchComparedListings = async (
-  listingIds,
-  queryApi,
-  options,
-  baseQuery,
-) => {
-  const results = await Promise.all(
-    listingIds.map(id => baseQuery({ url: `/listings/${id}` })),
-  );
-  const visibleResults = results.filter(({ error }) => error?.status !== 404);
-  return (
-    visibleResults.find(({ error }) => error) ?? {
-      data: visibleResults.map(({ data }) => data),
-    }
-  );
-};
 
 export const shortlistApi = api
   .enhanceEndpoints({
@@ -30,7 +13,11 @@ export const shortlistApi = api
   .injectEndpoints({
     endpoints: build => ({
       getComparedListings: build.query({
-        queryFn: fetchComparedListings,
+        queryFn: (listingIds, _queryApi, _options, baseQuery) =>
+          fetchExistingResources(
+            baseQuery,
+            listingIds.map(id => `/listings/${id}`),
+          ),
         providesTags: ['listings'],
       }),
     }),
@@ -39,8 +26,18 @@ export const shortlistApi = api
 export const { useGetComparedListingsQuery, useGetShortlistQuery } =
   shortlistApi;
 
+const selectAccountShortlist = createSelector(
+  [shortlistApi.endpoints.getShortlist.select()],
+  ({ data }) => data?.items ?? [],
+);
+
+export const selectSendableChanges = createSelector(
+  [selectAccountShortlist, selectShortlistChanges],
+  getSendableChanges,
+);
+
 /** The account's shortlist with the unsent changes applied, last added first. */
 export const selectShortlist = createSelector(
-  [shortlistApi.endpoints.getShortlist.select(), selectShortlistChanges],
-  ({ data }, changes) => applyShortlistChanges(data?.items ?? [], changes),
+  [selectAccountShortlist, selectShortlistChanges],
+  applyShortlistChanges,
 );

@@ -1,4 +1,5 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { limits } from '../../constants';
 
 /**
  * The changes `{id, listing, isSaved}` that the account does not have yet: oldest first, and one
@@ -43,3 +44,18 @@ export const applyShortlistChanges = (listings, changes) => [
     ({ id }) => !changes.some(change => change.listing.id === id),
   ),
 ];
+
+/** Returns `changes` without the additions that `accountListings` has no capacity for. Those stay queued. */
+export const getSendableChanges = (accountListings, changes) => {
+  const isInAccount = change =>
+    accountListings.some(({ id }) => id === change.listing.id);
+  const removalCount = changes.filter(
+    change => !change.isSaved && isInAccount(change),
+  ).length;
+  const capacity =
+    limits.shortlist.maxLength - accountListings.length + removalCount;
+  const excessAdditions = changes
+    .filter(change => change.isSaved && !isInAccount(change))
+    .slice(Math.max(0, capacity));
+  return changes.filter(change => !excessAdditions.includes(change));
+};

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   applyShortlistChanges,
+  getSendableChanges,
   shortlistChanged,
   shortlistChangesSettled,
   shortlistSlice,
@@ -42,4 +43,43 @@ test('queued changes give the same list as applying each at once', () => {
     ),
     { seed: 1 },
   );
+});
+
+describe('with one free entry in the account', () => {
+  const accountListings = Array.from({ length: 99 }, (_, index) => ({
+    id: `saved-${index}`,
+  }));
+  const getSendableIds = taps =>
+    getSendableChanges(
+      accountListings,
+      reduceActions(taps.map(tap => createChange(...tap))),
+    ).map(change => change.listing.id);
+
+  test('only the oldest addition is sent', () => {
+    expect(
+      getSendableIds([
+        ['a', true],
+        ['b', true],
+      ]),
+    ).toEqual(['a']);
+  });
+
+  test('a removal admits a queued addition', () => {
+    expect(
+      getSendableIds([
+        ['a', true],
+        ['b', true],
+        ['saved-0', false],
+      ]),
+    ).toEqual(['a', 'b', 'saved-0']);
+  });
+
+  test('a listing that the account already has uses no capacity', () => {
+    expect(
+      getSendableIds([
+        ['saved-0', true],
+        ['a', true],
+      ]),
+    ).toEqual(['saved-0', 'a']);
+  });
 });

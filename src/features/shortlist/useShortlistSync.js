@@ -3,11 +3,8 @@ import { showErrorToast } from '../../components/modals';
 import { api, useUpdateShortlistMutation } from '../../store';
 import { selectToken } from '../auth/authSlice';
 import { isTransientError, useOutbox } from '../connectivity/useOutbox';
-import { useGetShortlistQuery } from './shortlistApi';
-import {
-  selectShortlistChanges,
-  shortlistChangesSettled,
-} from './shortlistSlice';
+import { selectSendableChanges, useGetShortlistQuery } from './shortlistApi';
+import { shortlistChangesSettled } from './shortlistSlice';
 
 const getListingIds = (changes, isSaved) =>
   changes
@@ -18,12 +15,12 @@ const getListingIds = (changes, isSaved) =>
 export const useShortlistSync = () => {
   const dispatch = useDispatch();
   const isSignedIn = Boolean(useSelector(selectToken));
-  const unsentChanges = useSelector(selectShortlistChanges);
+  const sendableChanges = useSelector(selectSendableChanges);
   const [updateShortlist] = useUpdateShortlistMutation();
   useGetShortlistQuery(undefined, { skip: !isSignedIn });
 
   useOutbox(
-    isSignedIn && unsentChanges.length > 0 && unsentChanges,
+    isSignedIn && sendableChanges.length > 0 && sendableChanges,
     async changes => {
       const { data, error } = await updateShortlist({
         shortlistChanges: {
@@ -31,7 +28,8 @@ export const useShortlistSync = () => {
           removedIds: getListingIds(changes, false),
         },
       });
-      if (isTransientError(error)) {
+      // After `shortlist_full`, the refetched list limits the additions of the retry.
+      if (isTransientError(error) || error?.code === 'shortlist_full') {
         return false;
       }
       if (error) {
