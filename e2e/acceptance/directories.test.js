@@ -62,6 +62,17 @@ test('a firm profile shows its GSTIN, products and services', async () => {
   expect(screen.getByText(seller.firm.gstin)).toBeOnTheScreen();
 });
 
+test('a long list of delivery states opens in full', async () => {
+  const seller = await testApi.createSeller({
+    deliveryStates: ['08', '24', '27', '29', '32'],
+  });
+  await renderApp({ route: ['FirmProfile', { firmId: seller.firm.id }] });
+
+  await pressButton(/^Delivers to/);
+
+  expect(await screen.findByText('Kerala')).toBeOnTheScreen();
+});
+
 test("a service type leads to the city's providers and their detail", async () => {
   const seller = await testApi.createSeller({
     city: 'guwahati',

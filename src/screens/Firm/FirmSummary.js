@@ -1,9 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { VerifiedChip } from '../../components/cards';
 import { Avatar, DetailTable, Text, TextCard } from '../../components/common';
+import { BottomSheet } from '../../components/modals';
 import { colors, radii, sizes, spacing } from '../../constants';
-import { findCity, getCityName } from '../../features/city/cities';
+import {
+  findCity,
+  getCityName,
+  getStateOptions,
+} from '../../features/city/cities';
 import { useCityId } from '../../features/city/useCityId';
 import { countCharacters, formatDate, joinDetails } from '../../utils';
 
@@ -27,6 +33,8 @@ const formatDeliveryStates = (stateCodes, buyerStateCode, t) => {
 export const FirmSummary = ({ firm }) => {
   const { t } = useTranslation();
   const buyerStateCode = findCity(useCityId())?.stateCode;
+  const [isStateListOpen, setIsStateListOpen] = useState(false);
+  const isStateListLong = firm.deliveryStates.length > MAX_LISTED_STATES;
   const rows = [
     { label: t('firms.gstin'), value: firm.gstin },
     {
@@ -36,6 +44,7 @@ export const FirmSummary = ({ firm }) => {
     {
       label: t('firms.deliversTo'),
       value: formatDeliveryStates(firm.deliveryStates, buyerStateCode, t),
+      onPress: isStateListLong ? () => setIsStateListOpen(true) : undefined,
     },
     { label: t('firms.verifiedOn'), value: formatDate(firm.verifiedAt) },
   ];
@@ -67,6 +76,17 @@ export const FirmSummary = ({ firm }) => {
       </View>
       <TextCard title={t('firms.about')} text={firm.about} />
       <DetailTable rows={rows} />
+      <BottomSheet
+        visible={isStateListOpen}
+        title={t('firms.deliversTo')}
+        onClose={() => setIsStateListOpen(false)}
+      >
+        {getStateOptions()
+          .filter(({ value }) => firm.deliveryStates.includes(value))
+          .map(({ value, label }) => (
+            <Text key={value}>{label}</Text>
+          ))}
+      </BottomSheet>
     </View>
   );
 };

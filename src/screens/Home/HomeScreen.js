@@ -20,6 +20,7 @@ import { getScopeParams } from '../../features/city/scope';
 import { useCityDetection } from '../../features/city/useCityDetection';
 import { useCityId } from '../../features/city/useCityId';
 import { ROUTES } from '../../navigation/routes';
+import { getPagedItems } from '../../store';
 import { VisualizerBanner } from '../Visualizer/VisualizerBanner';
 import { HomeHeader } from './HomeHeader';
 import {
@@ -87,7 +88,11 @@ export const HomeScreen = ({ navigation }) => {
         </ListGroup>
         <RecentProducts query={recentQuery} style={styles.section} />
         {cityId && (
-          <DeliveredProducts query={deliveredQuery} style={styles.section} />
+          <DeliveredProducts
+            query={deliveredQuery}
+            shownListings={getPagedItems(recentQuery.currentData)}
+            style={styles.section}
+          />
         )}
         <Button
           variant="outline"

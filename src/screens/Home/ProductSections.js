@@ -9,6 +9,7 @@ import {
 } from '../../components/common';
 import { ScopeSuggestions } from '../../components/filters';
 import { spacing } from '../../constants';
+import { pickDeliveredListings } from '../../features/browse/deliveredListings';
 import { translateForCity } from '../../features/city/scope';
 import { useCityId } from '../../features/city/useCityId';
 import { ROUTES } from '../../navigation/routes';
@@ -81,14 +82,15 @@ export const RecentProducts = ({ query, style }) => {
   );
 };
 
-/** Products of firms in other cities that deliver to the buyer's state. */
-export const DeliveredProducts = ({ query, style }) => {
+/** Products delivered to the buyer's state, apart from `shownListings`. */
+export const DeliveredProducts = ({ query, shownListings, style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cityId = useCityId();
-  const listings = getPagedItems(query.currentData)
-    .filter(listing => listing.city !== cityId)
-    .slice(0, SECTION_PRODUCT_COUNT);
+  const listings = pickDeliveredListings(getPagedItems(query.currentData), {
+    cityId,
+    shownListings,
+  }).slice(0, SECTION_PRODUCT_COUNT);
 
   if (query.currentData && listings.length === 0) {
     return null;
