@@ -14,6 +14,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     ),
     measureParentSize: () => viewport,
     measureFirstChildLayout: () => viewport,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+    // With lower grid cells, a list would keep loading pages to fill the viewport.
+    measureItemLayout: (_item, { width }) => ({
+      x: 0,
+      y: 0,
+      width,
+      height: width < viewport.width ? 300 : 100,
+    }),
   };
 });

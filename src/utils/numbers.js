@@ -39,3 +39,5 @@ export const parseNumber = input => {
 
 /** Formats with Indian digit grouping: 155760 becomes "1,55,760". */
 export const formatNumber = value => indianNumberFormat.format(value);
+
+export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants';
@@ -21,7 +22,7 @@ import { VerifiedFirmName } from './VerifiedFirmName';
 const PHOTO_ASPECT_RATIO = 1.16;
 
 /** A grid card for an item of GET /listings. It names the city when that is not the buyer's. */
-export const ProductCard = ({ listing }) => {
+export const ProductCard = memo(({ listing }) => {
   const { t } = useTranslation();
   const openListing = useOpenListing();
   const cityId = useCityId();
@@ -73,7 +74,7 @@ export const ProductCard = ({ listing }) => {
       <ShortlistButton listing={listing} style={styles.heart} />
     </View>
   );
-};
+});
 
 export const ProductGrid = ({ listings }) => (
   <Grid>

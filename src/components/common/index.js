@@ -42,4 +42,3 @@ export * from './TextCard';
 export * from './TextInput';
 export * from './Touchable';
 export * from './usePullToRefresh';
-export * from './queryState';

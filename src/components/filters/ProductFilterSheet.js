@@ -1,18 +1,12 @@
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  FINISHES,
-  PRODUCT_CATEGORIES,
-  STONE_COLORS,
-  STONE_TYPES,
-  stoneSwatches,
-} from '../../constants';
+import { FINISHES, PRODUCT_CATEGORIES, STONE_TYPES } from '../../constants';
 import {
   EMPTY_FILTERS,
   hasStoneTypeFilter,
 } from '../../features/browse/productFilters';
 import { SCOPES, translateForCity } from '../../features/city/scope';
-import { getEnumOptions } from '../../utils';
+import { getColorOptions, getEnumOptions } from '../../utils';
 import { Button, ButtonRow } from '../common';
 import { ChipField, CityField, FormScrollView } from '../forms';
 import { BottomSheet } from '../modals';
@@ -37,10 +31,6 @@ export const ProductFilterSheet = ({
   const scopeOptions = SCOPES.map(scope => ({
     value: scope,
     label: translateForCity(`city.scope.${scope}`, cityId),
-  }));
-  const colorOptions = getEnumOptions('color', STONE_COLORS).map(option => ({
-    ...option,
-    swatch: stoneSwatches[option.value],
   }));
 
   const footer = (
@@ -97,7 +87,7 @@ export const ProductFilterSheet = ({
             name="color"
             clearable
             label={t('products.color')}
-            options={colorOptions}
+            options={getColorOptions()}
           />
           <ChipField
             name="finish"

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
+import { getSelectedValues, toggleValue } from '../../utils';
 import { Chip } from '../common';
 import { FieldFrame } from './FieldFrame';
-import { getSelectedValues, toggleValue } from './selection';
 import { useField } from './useField';
 
 /**

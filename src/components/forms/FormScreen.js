@@ -1,9 +1,10 @@
 import { FormProvider, useFormState } from 'react-hook-form';
-import { Button, OfflineHint, Screen } from '../common';
+import { Screen } from '../common';
 import { DiscardGuard } from './DiscardGuard';
 import { FormError } from './FormError';
 import { FormScrollView } from './FormScrollView';
 import { createSubmitHandler } from './submit';
+import { SubmitButton } from './SubmitButton';
 
 /**
  * A screen for the react-hook-form instance `form`. The submit button validates, awaits
@@ -24,15 +25,10 @@ export const FormScreen = ({
   });
 
   const submitButton = submitLabel && (
-    <>
-      <OfflineHint />
-      <Button
-        label={submitLabel}
-        loading={isSubmitting}
-        requiresNetwork
-        onPress={createSubmitHandler(form, onSubmit)}
-      />
-    </>
+    <SubmitButton
+      label={submitLabel}
+      onPress={createSubmitHandler(form, onSubmit)}
+    />
   );
 
   return (

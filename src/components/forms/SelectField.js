@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants';
+import { getSelectedValues, toggleValue } from '../../utils';
 import { Icon, Text, Touchable } from '../common';
 import { SearchableSheet } from '../modals';
 import { FieldFrame, getInputBoxStyle } from './FieldFrame';
-import { getSelectedValues, toggleValue } from './selection';
 import { useField } from './useField';
 
 const MAX_LISTED_LABELS = 3;

@@ -5,6 +5,7 @@ export * from './FieldFrame';
 export * from './FormError';
 export * from './FormScreen';
 export * from './FormScrollView';
+export * from './FormSheet';
 export * from './SelectField';
 export * from './SwitchField';
 export * from './TextField';

@@ -1,6 +1,10 @@
 import { i18n } from '../../i18n';
-import { countCharacters, formatNumber, parseNumber } from '../../utils';
-import { getSelectedValues } from './selection';
+import {
+  countCharacters,
+  formatNumber,
+  getSelectedValues,
+  parseNumber,
+} from '../../utils';
 
 const describeLimit = (key, limit) =>
   i18n.t(`common.form.${key}`, { limit: formatNumber(limit) });

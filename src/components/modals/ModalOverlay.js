@@ -1,31 +1,25 @@
 import {
+  Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
 } from 'react-native';
-import { useSelector } from 'react-redux';
 import { colors } from '../../constants';
-import { selectIsSessionExpired } from '../../features/auth/authSlice';
+import { ModalWindow } from './ModalWindow';
 
-/** A dimmed modal layer that closes on a backdrop press and on Android's back button. */
+/** A dimmed modal layer that closes on a backdrop press. */
 export const ModalOverlay = ({ visible, onClose, style, children }) => {
-  // An open modal would cover the sign-in screen that renews the session.
-  const isSessionExpired = useSelector(selectIsSessionExpired);
+  // A press outside a field means "hide the keyboard", and must not discard the typed text.
+  const handleBackdropPress = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
 
   return (
-    <Modal
-      visible={visible && !isSessionExpired}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalWindow visible={visible} transparent onClose={onClose}>
       <Pressable
         aria-hidden
         accessible={false}
-        onPress={onClose}
+        testID="modal-backdrop"
+        onPress={handleBackdropPress}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <KeyboardAvoidingView
@@ -35,7 +29,7 @@ export const ModalOverlay = ({ visible, onClose, style, children }) => {
       >
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 };
 

@@ -5,6 +5,7 @@ import {
   formatPriceRange,
   formatRupees,
   formatThickness,
+  getEnumLabel,
   parseNumber,
 } from '../../utils';
 
@@ -81,9 +82,7 @@ export const getActiveFilters = filters => {
   return [
     ...ENUM_FILTER_NAMES.map(name => ({
       name,
-      label:
-        applicableFilters[name] &&
-        i18n.t(`enums.${name}.${applicableFilters[name]}`),
+      label: getEnumLabel(name, applicableFilters[name]),
     })),
     {
       name: 'thickness',

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, OfflineHint, Text } from '../../components/common';
+import { Text } from '../../components/common';
 import {
   createSubmitHandler,
   createTextRules,
-  FormError,
+  FormSheet,
   TextField,
 } from '../../components/forms';
-import { BottomSheet, showToast } from '../../components/modals';
+import { showToast } from '../../components/modals';
 import { colors, limits } from '../../constants';
 import {
   formatEnquiryQuantity,
@@ -54,24 +54,13 @@ const QuoteSheet = ({ enquiry, visible, onClose }) => {
     showToast(t('enquiries.quote.sent'));
   };
 
-  const footer = (
-    <FormProvider {...form}>
-      <FormError />
-      <OfflineHint />
-      <Button
-        label={t('enquiries.quote.submit')}
-        loading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={createSubmitHandler(form, sendQuote)}
-      />
-    </FormProvider>
-  );
-
   return (
-    <BottomSheet
+    <FormSheet
+      form={form}
       visible={visible}
       title={t('enquiries.quote.title')}
-      footer={footer}
+      submitLabel={t('enquiries.quote.submit')}
+      onSubmitPress={createSubmitHandler(form, sendQuote)}
       onClose={onClose}
     >
       <Text color={colors.textSecondary} numberOfLines={2}>
@@ -80,24 +69,23 @@ const QuoteSheet = ({ enquiry, visible, onClose }) => {
           getEnquiryTitle(enquiry),
         ])}
       </Text>
-      <FormProvider {...form}>
-        <AmountFields
-          name="quotedPrice"
-          label={t('enquiries.quote.rate')}
-          prefix="₹"
-          unitName="quotedUnit"
-          unitLabel={t('enquiries.quote.unit')}
-        />
-        <TextField
-          name="reply"
-          rules={REPLY_RULES}
-          label={t('enquiries.quote.reply')}
-          placeholder={t('enquiries.quote.replyExample')}
-          characterLimit={limits.enquiryReply.maxLength}
-          multiline
-        />
-      </FormProvider>
-    </BottomSheet>
+
+      <AmountFields
+        name="quotedPrice"
+        label={t('enquiries.quote.rate')}
+        prefix="₹"
+        unitName="quotedUnit"
+        unitLabel={t('enquiries.quote.unit')}
+      />
+      <TextField
+        name="reply"
+        rules={REPLY_RULES}
+        label={t('enquiries.quote.reply')}
+        placeholder={t('enquiries.quote.replyExample')}
+        characterLimit={limits.enquiryReply.maxLength}
+        multiline
+      />
+    </FormSheet>
   );
 };
 

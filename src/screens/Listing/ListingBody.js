@@ -16,6 +16,7 @@ import {
   countCharacters,
   formatQuantity,
   formatThickness,
+  getEnumLabel,
   joinDetails,
 } from '../../utils';
 import { ListingGallery } from './ListingGallery';
@@ -23,23 +24,21 @@ import { ListingGallery } from './ListingGallery';
 const MAX_LARGE_TITLE_LENGTH = 60;
 
 const getSpecificationRows = (listing, t) => {
-  const translateValue = (enumName, value) =>
-    value && t(`enums.${enumName}.${value}`);
   const isStoneCategory = listing.categoryId === listing.stoneType;
   return [
     {
       label: t(
         listing.kind === 'service' ? 'listing.service' : 'listing.category',
       ),
-      value: !isStoneCategory && translateValue('category', listing.categoryId),
+      value: !isStoneCategory && getEnumLabel('category', listing.categoryId),
     },
     {
       label: t('listing.stoneType'),
-      value: translateValue('stoneType', listing.stoneType),
+      value: getEnumLabel('stoneType', listing.stoneType),
     },
     {
       label: t('listing.finish'),
-      value: translateValue('finish', listing.finish),
+      value: getEnumLabel('finish', listing.finish),
     },
     {
       label: t('listing.thickness'),
@@ -47,7 +46,7 @@ const getSpecificationRows = (listing, t) => {
     },
     {
       label: t('listing.color'),
-      value: translateValue('color', listing.color),
+      value: getEnumLabel('color', listing.color),
     },
     {
       label: t('listing.stock'),

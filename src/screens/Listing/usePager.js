@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { clamp } from '../../utils';
 
 /** Tracks the page of a horizontal FlatList. Spread `listProps` on the list. */
 export const usePager = ({ pageWidth, pageCount, initialIndex = 0 }) => {
@@ -6,7 +7,7 @@ export const usePager = ({ pageWidth, pageCount, initialIndex = 0 }) => {
 
   const handleScroll = ({ nativeEvent }) => {
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
-    setIndex(Math.min(pageCount - 1, Math.max(0, nearestIndex)));
+    setIndex(clamp(nearestIndex, 0, pageCount - 1));
   };
 
   return {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, OptionRow, RemoteImage } from '../../components/common';
 import { BottomSheet } from '../../components/modals';
 import { limits, radii, sizes, spacing } from '../../constants';
-import { formatPrice, joinDetails } from '../../utils';
+import { formatPrice, joinDetails, toggleValue } from '../../utils';
 
 const { minLength, maxLength } = limits.comparedListings;
 
@@ -18,12 +18,7 @@ export const ComparisonPicker = ({ visible, listings, onCompare, onClose }) => {
   const isValid =
     listingIds.length >= minLength && listingIds.length <= maxLength;
 
-  const toggleListing = id =>
-    setPickedIds(
-      listingIds.includes(id)
-        ? listingIds.filter(other => other !== id)
-        : [...listingIds, id],
-    );
+  const toggleListing = id => setPickedIds(toggleValue(listingIds, id));
 
   const footer = (
     <Button
