@@ -1,12 +1,8 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  moveFile,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import { exists, mkdir, moveFile, unlink } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PHOTO_DIRECTORY } from './photoDirectory';
 
 /**
  * Serialisable, so a draft can persist it. `uri` outlives an app restart unless
@@ -31,7 +27,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 const MAX_PHOTO_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 85;
 const MAX_RECORDING_SECONDS = 60;
-const PHOTO_DIRECTORY = `${CachesDirectoryPath}/photos`;
+const IOS_GALLERY_DISMISSAL_MS = 600;
 const STATUSES_BY_ERROR_CODE = {
   camera_unavailable: 'unavailable',
   permission: 'denied',
@@ -76,6 +72,14 @@ const describeVideo = asset => ({
   durationSeconds: asset.duration,
 });
 
+// The iOS gallery reports its result while it is still closing, and iOS drops a Modal that is
+// presented during that transition.
+const waitForDismissal = async source => {
+  if (Platform.OS === 'ios' && source === 'gallery') {
+    await new Promise(resolve => setTimeout(resolve, IOS_GALLERY_DISMISSAL_MS));
+  }
+};
+
 const pickFiles = async (source, options, convertAsset) => {
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
   try {
@@ -89,12 +93,14 @@ const pickFiles = async (source, options, convertAsset) => {
         files: [],
       };
     }
+    const dismissal = waitForDismissal(source);
     // Older Android galleries ignore selectionLimit. Conversion is sequential
     // because each full-size bitmap takes tens of megabytes.
     const files = [];
     for (const asset of assets.slice(0, options.selectionLimit)) {
       files.push(await convertAsset(asset));
     }
+    await dismissal;
     return { status: 'picked', files };
   } catch {
     return { status: 'failed', files: [] };

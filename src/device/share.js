@@ -1,9 +1,10 @@
-import { CachesDirectoryPath, downloadFile } from '@dr.pogodin/react-native-fs';
+import { downloadFile, mkdir } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import { PHOTO_DIRECTORY } from './photoDirectory';
 
 /** @typedef {{status: 'shared' | 'cancelled' | 'failed'}} ShareResult */
 
-const SHARED_IMAGE_PATH = `${CachesDirectoryPath}/shila.jpg`;
+const SHARED_IMAGE_PATH = `${PHOTO_DIRECTORY}/shila.jpg`;
 
 const openShareSheet = async options => {
   try {
@@ -14,11 +15,18 @@ const openShareSheet = async options => {
   }
 };
 
-const downloadImage = imageUrl =>
-  downloadFile({ fromUrl: imageUrl, toFile: SHARED_IMAGE_PATH }).promise.then(
-    ({ statusCode }) => statusCode === 200,
-    () => false,
-  );
+const downloadImage = async imageUrl => {
+  try {
+    await mkdir(PHOTO_DIRECTORY);
+    const { statusCode } = await downloadFile({
+      fromUrl: imageUrl,
+      toFile: SHARED_IMAGE_PATH,
+    }).promise;
+    return statusCode === 200;
+  } catch {
+    return false;
+  }
+};
 
 export const share = {
   /**

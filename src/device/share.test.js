@@ -5,6 +5,7 @@ import { share } from './share';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),
+  mkdir: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
@@ -32,7 +33,9 @@ test('an image is shared as the downloaded file', async () => {
     promise: Promise.resolve({ statusCode: 200 }),
   });
   await share.shareImage(IMAGE);
-  expect(Share.open.mock.lastCall[0].url).toBe('file:///cache/shila.jpg');
+  expect(Share.open.mock.lastCall[0].url).toBe(
+    'file:///cache/photos/shila.jpg',
+  );
 });
 
 test('an image whose URL has expired is failed', async () => {

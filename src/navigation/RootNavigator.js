@@ -16,6 +16,7 @@ import { ToastHost } from '../components/modals';
 import { colors } from '../constants';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { useNavigationKeys } from './privateRoutes';
 import { ROUTES } from './routes';
 import { screens } from './screens';
 import { TabBar } from './TabBar';
@@ -57,15 +58,27 @@ const renderTabBar = ({ state, navigation }) => (
   />
 );
 
-const TabNavigator = () => (
-  <TabBarContext.Provider value>
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {tabScreens.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
-  </TabBarContext.Provider>
-);
+const TabNavigator = () => {
+  const getNavigationKey = useNavigationKeys();
+
+  return (
+    <TabBarContext.Provider value>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        {tabScreens.map(({ name, component }) => (
+          <Tab.Screen
+            key={name}
+            navigationKey={getNavigationKey(name)}
+            name={name}
+            component={component}
+          />
+        ))}
+      </Tab.Navigator>
+    </TabBarContext.Provider>
+  );
+};
 
 const TabBarLayout = ({ children }) => {
   const navigation = useNavigation();
@@ -87,33 +100,38 @@ const renderWithTabBar = ({ children }) => (
   <TabBarLayout>{children}</TabBarLayout>
 );
 
-export const RootNavigator = ({ initialState }) => (
-  <>
-    <NavigationContainer
-      ref={navigationRef}
-      theme={THEME}
-      linking={linking}
-      initialState={initialState}
-      documentTitle={{ enabled: false }}
-    >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+export const RootNavigator = ({ initialState }) => {
+  const getNavigationKey = useNavigationKeys();
+
+  return (
+    <>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={THEME}
+        linking={linking}
+        initialState={initialState}
+        documentTitle={{ enabled: false }}
       >
-        <Stack.Screen name={ROUTES.Tabs} component={TabNavigator} />
-        {stackScreens.map(({ name, component, hasTabBar, options }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            layout={hasTabBar ? renderWithTabBar : undefined}
-            options={{ ...(hasTabBar && TAB_BAR_SCREEN_OPTIONS), ...options }}
-          />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
-    <ToastHost />
-  </>
-);
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, cardStyle: styles.fill }}
+        >
+          <Stack.Screen name={ROUTES.Tabs} component={TabNavigator} />
+          {stackScreens.map(({ name, component, hasTabBar, options }) => (
+            <Stack.Screen
+              key={name}
+              navigationKey={getNavigationKey(name)}
+              name={name}
+              component={component}
+              layout={hasTabBar ? renderWithTabBar : undefined}
+              options={{ ...(hasTabBar && TAB_BAR_SCREEN_OPTIONS), ...options }}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <ToastHost />
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

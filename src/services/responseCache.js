@@ -1,7 +1,7 @@
 const INDEX_KEY = 'index';
 const DEFAULT_LIMITS = { maxEntryCount: 300, maxCharacterCount: 4_000_000 };
 
-const countCharacters = entries =>
+const sumCharacterCounts = entries =>
   entries.reduce((total, { characterCount }) => total + characterCount, 0);
 
 /**
@@ -28,7 +28,7 @@ export const createResponseCache = (storage, limits = DEFAULT_LIMITS) => {
 
   const isOverLimit = entries =>
     entries.length > limits.maxEntryCount ||
-    countCharacters(entries) > limits.maxCharacterCount;
+    sumCharacterCounts(entries) > limits.maxCharacterCount;
 
   const storeAsNewest = async (url, json) => {
     const entries = [

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
+import { authSlice } from '../features/auth/authSlice';
 import { addSessionListeners } from '../features/auth/sessionListeners';
 import { createResponseCache } from '../services/responseCache';
 import { baseApi } from './baseApi';
@@ -13,7 +14,7 @@ const PERSISTED_STATE_VERSION = 1;
 // The token belongs in the keychain, so only the user is written to storage.
 const omitToken = createTransform(
   ({ user }) => ({ user }),
-  ({ user }) => ({ user, token: null, isSessionExpired: false }),
+  ({ user }) => ({ ...authSlice.getInitialState(), user }),
   { whitelist: ['auth'] },
 );
 

@@ -41,4 +41,5 @@ export * from './Text';
 export * from './TextCard';
 export * from './TextInput';
 export * from './Touchable';
+export * from './useBackOverride';
 export * from './usePullToRefresh';

@@ -2,6 +2,7 @@ import { i18n } from '../../i18n';
 import {
   countCharacters,
   formatNumber,
+  getFieldErrorMessage,
   getSelectedValues,
   parseNumber,
 } from '../../utils';
@@ -72,4 +73,10 @@ export const createNumberRules = ({
 export const REQUIRED_CHOICE_RULES = {
   validate: value =>
     getSelectedValues(value).length > 0 || i18n.t('errors.required'),
+};
+
+/** Creates a `validate` function from a parser that returns `{error}` with a field code. */
+export const createParseValidator = parse => text => {
+  const { error } = parse(text);
+  return error ? getFieldErrorMessage(error) : true;
 };

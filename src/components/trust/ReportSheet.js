@@ -1,18 +1,18 @@
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { colors, limits, REPORT_REASONS } from '../../constants';
 import { useCreateReportMutation } from '../../store';
 import { getEnumOptions } from '../../utils';
-import { Button, OfflineHint, Text } from '../common';
+import { Text } from '../common';
 import {
   ChipField,
   createSubmitHandler,
   createTextRules,
-  FormError,
+  FormSheet,
   REQUIRED_CHOICE_RULES,
   TextField,
 } from '../forms';
-import { BottomSheet, showToast } from '../modals';
+import { showToast } from '../modals';
 
 const NOTE_RULES = createTextRules(limits.reportNote);
 
@@ -32,41 +32,30 @@ export const ReportSheet = ({ visible, targetType, targetId, onClose }) => {
   });
 
   return (
-    <FormProvider {...form}>
-      <BottomSheet
-        visible={visible}
-        title={t(`trust.report.title.${targetType}`)}
-        onClose={onClose}
-        footer={
-          <>
-            <FormError />
-            <OfflineHint />
-            <Button
-              label={t('trust.report.send')}
-              loading={form.formState.isSubmitting}
-              requiresNetwork
-              onPress={submit}
-            />
-          </>
-        }
-      >
-        <Text color={colors.textSecondary}>{t('trust.report.privacy')}</Text>
-        <ChipField
-          name="reason"
-          label={t('trust.report.reason')}
-          options={getEnumOptions('reportReason', REPORT_REASONS)}
-          rules={REQUIRED_CHOICE_RULES}
-        />
-        <TextField
-          name="note"
-          label={t('trust.report.note')}
-          placeholder={t('trust.report.notePlaceholder')}
-          optional
-          multiline
-          rules={NOTE_RULES}
-          characterLimit={limits.reportNote.maxLength}
-        />
-      </BottomSheet>
-    </FormProvider>
+    <FormSheet
+      form={form}
+      visible={visible}
+      title={t(`trust.report.title.${targetType}`)}
+      onClose={onClose}
+      submitLabel={t('trust.report.send')}
+      onSubmitPress={submit}
+    >
+      <Text color={colors.textSecondary}>{t('trust.report.privacy')}</Text>
+      <ChipField
+        name="reason"
+        label={t('trust.report.reason')}
+        options={getEnumOptions('reportReason', REPORT_REASONS)}
+        rules={REQUIRED_CHOICE_RULES}
+      />
+      <TextField
+        name="note"
+        label={t('trust.report.note')}
+        placeholder={t('trust.report.notePlaceholder')}
+        optional
+        multiline
+        rules={NOTE_RULES}
+        characterLimit={limits.reportNote.maxLength}
+      />
+    </FormSheet>
   );
 };

@@ -1,18 +1,27 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const initialState = { token: null, user: null, isSessionExpired: false };
+const initialState = {
+  token: null,
+  user: null,
+  isSessionExpired: false,
+  signOutCount: 0,
+};
 
 export const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
     signedIn: (state, { payload: { token, user } }) => ({
-      ...initialState,
+      ...state,
       token,
       user,
+      isSessionExpired: false,
     }),
     /** Also resets every private slice; see store/rootReducer.js. */
-    signedOut: () => initialState,
+    signedOut: state => ({
+      ...initialState,
+      signOutCount: state.signOutCount + 1,
+    }),
     /** Keeps the user, so that open screens keep their state during sign-in. */
     sessionExpired: state => {
       state.isSessionExpired = true;
@@ -27,10 +36,15 @@ export const authSlice = createSlice({
     selectToken: state => state.token,
     selectUser: state => state.user,
     selectIsSessionExpired: state => state.isSessionExpired,
+    selectSignOutCount: state => state.signOutCount,
   },
 });
 
 export const { signedIn, signedOut, sessionExpired, userUpdated } =
   authSlice.actions;
-export const { selectToken, selectUser, selectIsSessionExpired } =
-  authSlice.selectors;
+export const {
+  selectToken,
+  selectUser,
+  selectIsSessionExpired,
+  selectSignOutCount,
+} = authSlice.selectors;

@@ -6,7 +6,7 @@ export const addSessionListeners = startListening => {
   startListening({
     actionCreator: signedIn,
     effect: async ({ payload: { token } }, { dispatch, extra: { device } }) => {
-      // Public lists depend on the viewer, who may have blocked a firm.
+      // Some public responses depend on the viewer: an owner also sees a draft listing.
       dispatch(refetchAllQueries());
       await device.tokenStore.writeToken(token);
     },

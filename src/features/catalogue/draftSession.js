@@ -1,3 +1,4 @@
+import { selectUser } from '../auth/authSlice';
 import { draftChanged, draftRemoved, selectDraft } from './listingDraftsSlice';
 import { canAutosave, convertValuesToContent, getChanges } from './listingForm';
 import { createListingSaver } from './listingSaver';
@@ -19,12 +20,15 @@ export const createDraftSession = ({
   isAutosaveEnabled,
 }) => {
   const { dispatch } = store;
+  const ownerId = selectUser(store.getState())?.id;
   const getLocalDraft = () => selectDraft(store.getState(), listingId);
   const saveListing = createListingSaver({
     dispatch,
     listingId,
     isNew,
     isResumed: getLocalDraft() !== undefined,
+    // The editor closes after a sign-out, when a save would carry the next user's token.
+    isCancelled: () => selectUser(store.getState())?.id !== ownerId,
   });
   let hasChanged = getLocalDraft() !== undefined;
   let isFinished = false;

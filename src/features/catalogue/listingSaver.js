@@ -7,19 +7,25 @@ const { createListing, updateListing } = catalogueApi.endpoints;
  * in order, so a slow autosave cannot overwrite a later save.
  *
  * `isResumed` says that an earlier run of the app may already have created the new listing.
+ * Once `isCancelled()` is true, queued and later saves reject without a request.
  */
 export const createListingSaver = ({
   dispatch,
   listingId,
   isNew,
   isResumed,
+  isCancelled = () => false,
 }) => {
   let isCreated = !isNew;
   let mayExist = isResumed;
   let previousSave = Promise.resolve();
 
   const sendRequest = (endpoint, argument) =>
-    dispatch(endpoint.initiate(argument, { track: false })).unwrap();
+    isCancelled()
+      ? Promise.reject(
+          new Error(`The saver of listing ${listingId} is cancelled`),
+        )
+      : dispatch(endpoint.initiate(argument, { track: false })).unwrap();
 
   const sendContent = async (content, isAutosave) => {
     if (!isCreated) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { showErrorToast } from '../../components/modals';
 import { useDispatch } from 'react-redux';
 import { useApplyBulkActionMutation } from '../../store';
+import { toggleValue } from '../../utils';
 import { catalogueApi } from './catalogueApi';
 
 const NO_SELECTION = { ids: null, isAll: false, refusalCodesById: {} };
@@ -24,9 +25,7 @@ export const useCatalogueSelection = filter => {
     setSelection(current => ({
       ...current,
       isAll: false,
-      ids: current.ids?.includes(id)
-        ? current.ids.filter(selectedId => selectedId !== id)
-        : [...(current.ids ?? []), id],
+      ids: toggleValue(current.ids ?? [], id),
     }));
 
   // The ids come from the server, so that the pages not yet loaded are included.

@@ -66,15 +66,15 @@ export const searchCities = query => {
 export const searchCityOptions = query =>
   searchCities(query).map(getCityOption);
 
-const toRadians = degrees => (degrees * Math.PI) / 180;
+const convertToRadians = degrees => (degrees * Math.PI) / 180;
 
 /** The great-circle distance between two `{latitude, longitude}` points. */
 export const getDistanceKm = (from, to) => {
   const haversine =
-    Math.sin(toRadians(to.latitude - from.latitude) / 2) ** 2 +
-    Math.cos(toRadians(from.latitude)) *
-      Math.cos(toRadians(to.latitude)) *
-      Math.sin(toRadians(to.longitude - from.longitude) / 2) ** 2;
+    Math.sin(convertToRadians(to.latitude - from.latitude) / 2) ** 2 +
+    Math.cos(convertToRadians(from.latitude)) *
+      Math.cos(convertToRadians(to.latitude)) *
+      Math.sin(convertToRadians(to.longitude - from.longitude) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 };
 

@@ -1,25 +1,21 @@
-import { createTextRules } from '../../components/forms';
+import { createParseValidator, createTextRules } from '../../components/forms';
 import { limits } from '../../constants';
-import { getFieldErrorMessage } from '../../utils';
 import { parseMobileNumber, parsePhoneNumber } from '../auth/phone';
 import { parseGstin } from './gstin';
-
-const createValidator = parse => text => {
-  const { error } = parse(text);
-  return error ? getFieldErrorMessage(error) : true;
-};
 
 export const FIRM_RULES = {
   name: createTextRules({ required: true, ...limits.firmName }),
   gstin: createTextRules({
     required: true,
-    validate: createValidator(parseGstin),
+    validate: createParseValidator(parseGstin),
   }),
   addressLine: createTextRules({ required: true, ...limits.firmAddress }),
   phone: createTextRules({
     required: true,
-    validate: createValidator(parsePhoneNumber),
+    validate: createParseValidator(parsePhoneNumber),
   }),
-  whatsapp: createTextRules({ validate: createValidator(parseMobileNumber) }),
+  whatsapp: createTextRules({
+    validate: createParseValidator(parseMobileNumber),
+  }),
   about: createTextRules(limits.firmAbout),
 };

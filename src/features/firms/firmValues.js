@@ -6,32 +6,32 @@ import {
 import { createStoredItem, getMediaKeys } from '../media/mediaItems';
 import { parseGstin } from './gstin';
 
-const toPhoneText = phone => (phone ? formatPhoneNumber(phone) : '');
+const formatOptionalPhone = phone => (phone ? formatPhoneNumber(phone) : '');
 
-const toMediaItems = (key, url) =>
+const createMediaItems = (key, url) =>
   key ? [createStoredItem({ key, url })] : [];
 
 /**
  * Converts the API's firm, or as much of one as is known, to form values. The image fields hold
  * MediaItems under the API's field names, so that a server error lands on them.
  */
-export const toFirmValues = firm => ({
+export const convertFirmToValues = firm => ({
   name: firm.name ?? '',
   type: firm.type ?? null,
   gstin: firm.gstin ?? '',
   city: firm.city ?? null,
   state: firm.state ?? null,
   addressLine: firm.addressLine ?? '',
-  phone: toPhoneText(firm.phone),
-  whatsapp: toPhoneText(firm.whatsapp),
+  phone: formatOptionalPhone(firm.phone),
+  whatsapp: formatOptionalPhone(firm.whatsapp),
   about: firm.about ?? '',
-  logoKey: toMediaItems(firm.logoKey, firm.logoUrl),
-  certificateKey: toMediaItems(firm.certificateKey, firm.certificateUrl),
+  logoKey: createMediaItems(firm.logoKey, firm.logoUrl),
+  certificateKey: createMediaItems(firm.certificateKey, firm.certificateUrl),
   deliveryStates: firm.deliveryStates ?? [],
 });
 
 /** Converts valid form values to the body that creates or updates a firm. */
-export const toFirmBody = values => ({
+export const convertValuesToBody = values => ({
   ...values,
   gstin: parseGstin(values.gstin).gstin,
   phone: parsePhoneNumber(values.phone).phone,

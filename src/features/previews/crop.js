@@ -1,4 +1,4 @@
-import { clamp } from './geometry';
+import { clamp } from '../../utils';
 
 /**
  * A part of an image, in fractions of its width and height.

@@ -1,5 +1,3 @@
-export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
-
 /** Returns the largest size with the proportions of `size` that fits in `bounds`. */
 export const fitSize = (size, bounds) => {
   const scale = Math.min(

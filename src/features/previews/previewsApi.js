@@ -1,4 +1,4 @@
-import { api, buildPagedQuery } from '../../store';
+import { api, buildPagedQuery, fetchExistingResources } from '../../store';
 
 // Shows the response at once; the invalidation then fetches whatever changed since.
 const cacheReturnedPreview = async (_, { dispatch, queryFulfilled }) => {
@@ -28,17 +28,14 @@ export const previewsApi = api
       }),
       /** Leaves out the previews that were deleted or have no result. */
       getComparedPreviews: build.query({
-        queryFn: async (previewIds, _, __, baseQuery) => {
-          const results = await Promise.all(
-            previewIds.map(id => baseQuery({ url: `/previews/${id}` })),
+        queryFn: async (previewIds, _queryApi, _options, baseQuery) => {
+          const { data, error } = await fetchExistingResources(
+            baseQuery,
+            previewIds.map(id => `/previews/${id}`),
           );
-          const failure = results.find(
-            ({ error }) => error && error.status !== 404,
-          );
-          const previews = results.flatMap(({ data }) =>
-            data?.resultImageUrl ? [data] : [],
-          );
-          return failure ? { error: failure.error } : { data: previews };
+          return error
+            ? { error }
+            : { data: data.filter(preview => preview.resultImageUrl) };
         },
         providesTags: ['previews'],
       }),

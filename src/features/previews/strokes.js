@@ -1,4 +1,4 @@
-import { clamp } from './geometry';
+import { clamp } from '../../utils';
 
 /**
  * One drag of the brush. `radius` is a fraction of the image's width, and `points` are

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { limits } from '../../constants';
+import { countCharacters } from '../../utils';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 300;
 
-const toQueryText = text => {
+const parseQueryText = text => {
   const queryText = text.trim().replace(/\s+/g, ' ');
-  return [...queryText].length >= limits.searchQuery.minLength
+  return countCharacters(queryText) >= limits.searchQuery.minLength
     ? queryText
     : null;
 };
@@ -20,7 +21,7 @@ export const useSearchText = () => {
     text: '',
     isSubmitted: false,
   });
-  const typedQuery = toQueryText(text);
+  const typedQuery = parseQueryText(text);
   const debouncedQuery = useDebouncedValue(typedQuery, DEBOUNCE_DELAY_MS);
 
   return {
@@ -29,7 +30,7 @@ export const useSearchText = () => {
     changeText: newText => setInput({ text: newText, isSubmitted: false }),
     submitText: newText => {
       setInput({ text: newText, isSubmitted: true });
-      return toQueryText(newText);
+      return parseQueryText(newText);
     },
   };
 };

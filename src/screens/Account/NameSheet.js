@@ -1,13 +1,11 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, OfflineHint } from '../../components/common';
 import {
   createSubmitHandler,
   createTextRules,
-  FormError,
+  FormSheet,
   TextField,
 } from '../../components/forms';
-import { BottomSheet } from '../../components/modals';
 import { limits } from '../../constants';
 import { useUpdateMeMutation } from '../../store';
 
@@ -26,26 +24,16 @@ export const NameSheet = ({ displayName, onClose }) => {
   });
 
   return (
-    <BottomSheet
+    <FormSheet
+      form={form}
       visible
       title={t('account.editName')}
       onClose={onClose}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <OfflineHint />
-          <Button
-            label={t('common.save')}
-            loading={form.formState.isSubmitting}
-            requiresNetwork
-            onPress={submit}
-          />
-        </>
-      }
+      submitLabel={t('common.save')}
+      onSubmitPress={submit}
     >
       <TextField
         name="displayName"
-        control={form.control}
         rules={NAME_RULES}
         label={t('account.nameLabel')}
         hint={t('account.nameHint')}
@@ -54,6 +42,6 @@ export const NameSheet = ({ displayName, onClose }) => {
         autoFocus
         onSubmitEditing={submit}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 };

@@ -1,14 +1,14 @@
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, OfflineHint, Text } from '../../components/common';
+import { Button, Text } from '../../components/common';
 import {
   createSubmitHandler,
   createTextRules,
-  FormError,
+  FormSheet,
   TextField,
 } from '../../components/forms';
-import { BottomSheet, showErrorToast } from '../../components/modals';
+import { showErrorToast } from '../../components/modals';
 import { colors, limits, spacing } from '../../constants';
 
 const REASON_RULES = createTextRules({
@@ -46,52 +46,41 @@ export const ReasonSheet = ({ action, targetName, onSubmit, onClose }) => {
   };
 
   return (
-    <FormProvider {...form}>
-      <BottomSheet
-        visible
-        title={t(`admin.sheet.${action}.title`)}
-        onClose={onClose}
-        footer={
-          <>
-            <FormError />
-            <OfflineHint />
-            <Button
-              label={t(`admin.sheet.${action}.submit`)}
-              variant="danger"
-              requiresNetwork
-              loading={isSubmitting}
-              onPress={submit}
-            />
-          </>
-        }
-      >
-        <View style={styles.presets}>
-          <Text variant="label" numberOfLines={2}>
-            {targetName}
-          </Text>
-          <Text variant="caption" color={colors.textSecondary}>
-            {t(`admin.sheet.${action}.hint`)}
-          </Text>
-          {presets.map(preset => (
-            <Button
-              key={preset}
-              label={preset}
-              variant="tint"
-              compact
-              requiresNetwork
-              disabled={isSubmitting}
-              onPress={() => submitPreset(preset)}
-            />
-          ))}
-        </View>
-        <TextField
-          name="reason"
-          label={t('admin.sheet.customReason')}
-          rules={REASON_RULES}
-          onSubmitEditing={submit}
-        />
-      </BottomSheet>
-    </FormProvider>
+    <FormSheet
+      form={form}
+      visible
+      title={t(`admin.sheet.${action}.title`)}
+      onClose={onClose}
+      submitLabel={t(`admin.sheet.${action}.submit`)}
+      submitVariant="danger"
+      onSubmitPress={submit}
+    >
+      <View style={styles.presets}>
+        <Text variant="label" numberOfLines={2}>
+          {targetName}
+        </Text>
+        <Text variant="caption" color={colors.textSecondary}>
+          {t(`admin.sheet.${action}.hint`)}
+        </Text>
+        {presets.map(preset => (
+          <Button
+            key={preset}
+            label={preset}
+            variant="tint"
+            compact
+            requiresNetwork
+            disabled={isSubmitting}
+            onPress={() => submitPreset(preset)}
+          />
+        ))}
+      </View>
+      <TextField
+        name="reason"
+        label={t('admin.sheet.customReason')}
+        rules={REASON_RULES}
+        onSubmitEditing={submit}
+      />
+    </FormSheet>
   );
 };
 

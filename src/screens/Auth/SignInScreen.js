@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import { Button, OfflineHint, Text } from '../../components/common';
 import {
+  createParseValidator,
   createSubmitHandler,
   FormError,
   TextField,
@@ -17,16 +18,10 @@ import { parseMobileNumber } from '../../features/auth/phone';
 import { useCurrentUser } from '../../features/auth/useCurrentUser';
 import { ROUTES } from '../../navigation/routes';
 import { useSendCodeMutation } from '../../store';
-import { getFieldErrorMessage } from '../../utils';
 import { AuthLayout } from './AuthLayout';
 import { LegalLinks } from './LegalLinks';
 
-const PHONE_RULES = {
-  validate: text => {
-    const { error } = parseMobileNumber(text);
-    return error ? getFieldErrorMessage(error) : true;
-  },
-};
+const PHONE_RULES = { validate: createParseValidator(parseMobileNumber) };
 
 /** Leaving sign-in without renewing an expired session signs the user out. */
 const useSignOutOnDismiss = navigation => {

@@ -1,7 +1,12 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, PagedList, Screen } from '../../components/common';
+import {
+  Button,
+  Notice,
+  PagedList,
+  Screen,
+  useBackOverride,
+} from '../../components/common';
 import { useGetCataloguePagesInfiniteQuery } from '../../features/catalogue/catalogueApi';
 import { useCatalogueSelection } from '../../features/catalogue/useCatalogueSelection';
 import { ROUTES } from '../../navigation/routes';
@@ -32,11 +37,7 @@ export const CatalogueScreen = ({ navigation }) => {
   const isSuspended = firm?.status === 'suspended';
   const items = getPagedItems(query.currentData);
 
-  usePreventRemove(isSelecting, ({ data: { action } }) =>
-    ['GO_BACK', 'POP'].includes(action.type)
-      ? selection.selectIds(null)
-      : navigation.dispatch(action),
-  );
+  useBackOverride(isSelecting, () => selection.selectIds(null));
 
   // An action must never reach listings that the new filter no longer shows.
   const withSelectionCleared = setFilterValue => value => {

@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { Button, Notice, OfflineHint } from '../../components/common';
+import { Notice } from '../../components/common';
 import {
   ChipField,
   createNumberRules,
   createSubmitHandler,
-  FormError,
+  FormSheet,
   NumberField,
 } from '../../components/forms';
-import { BottomSheet } from '../../components/modals';
 import { limits } from '../../constants';
 import {
   applyPriceChange,
@@ -68,44 +67,33 @@ export const PriceChangeSheet = ({
   );
 
   return (
-    <FormProvider {...form}>
-      <BottomSheet
-        visible
-        title={t('catalogue.price.title')}
-        onClose={onClose}
-        footer={
-          <>
-            <FormError />
-            <OfflineHint />
-            <Button
-              label={t('catalogue.price.submit', { count })}
-              requiresNetwork
-              loading={form.formState.isSubmitting}
-              onPress={handleSubmit}
-            />
-          </>
-        }
-      >
-        <ChipField
-          name="direction"
-          label={t('catalogue.price.direction')}
-          options={getOptions(['increase', 'decrease'])}
-        />
-        <ChipField
-          name="basis"
-          label={t('catalogue.price.basis')}
-          options={getOptions(['percent', 'amount'])}
-        />
-        <NumberField
-          name="size"
-          label={t('catalogue.price.size')}
-          hint={t('catalogue.price.hint')}
-          prefix={basis === 'amount' && '₹'}
-          suffix={basis === 'percent' && '%'}
-          rules={SIZE_RULES}
-        />
-        {exampleListing && <PriceExample listing={exampleListing} />}
-      </BottomSheet>
-    </FormProvider>
+    <FormSheet
+      form={form}
+      visible
+      title={t('catalogue.price.title')}
+      onClose={onClose}
+      submitLabel={t('catalogue.price.submit', { count })}
+      onSubmitPress={handleSubmit}
+    >
+      <ChipField
+        name="direction"
+        label={t('catalogue.price.direction')}
+        options={getOptions(['increase', 'decrease'])}
+      />
+      <ChipField
+        name="basis"
+        label={t('catalogue.price.basis')}
+        options={getOptions(['percent', 'amount'])}
+      />
+      <NumberField
+        name="size"
+        label={t('catalogue.price.size')}
+        hint={t('catalogue.price.hint')}
+        prefix={basis === 'amount' && '₹'}
+        suffix={basis === 'percent' && '%'}
+        rules={SIZE_RULES}
+      />
+      {exampleListing && <PriceExample listing={exampleListing} />}
+    </FormSheet>
   );
 };

@@ -8,8 +8,8 @@ import {
   NumberField,
   TextField,
 } from '../../components/forms';
-import { FINISHES, limits, STONE_COLORS, stoneSwatches } from '../../constants';
-import { getEnumOptions } from '../../utils';
+import { FINISHES, limits } from '../../constants';
+import { getColorOptions, getEnumOptions } from '../../utils';
 import { FieldRow } from './FieldRow';
 import { SectionTitle } from './SectionTitle';
 import { SpecsField } from './SpecsField';
@@ -20,10 +20,6 @@ const DESCRIPTION_RULES = createTextRules(limits.listingDescription);
 
 const StoneFields = () => {
   const { t } = useTranslation();
-  const colorOptions = getEnumOptions('color', STONE_COLORS).map(option => ({
-    ...option,
-    swatch: stoneSwatches[option.value],
-  }));
 
   return (
     <>
@@ -52,7 +48,7 @@ const StoneFields = () => {
       <ChipField
         name="color"
         label={t('listing.color')}
-        options={colorOptions}
+        options={getColorOptions()}
         clearable
       />
     </>

@@ -9,7 +9,7 @@ import {
   Touchable,
 } from '../../components/common';
 import { colors, radii, shadows, sizes, spacing } from '../../constants';
-import { clamp } from '../../features/previews/geometry';
+import { clamp } from '../../utils';
 
 const INITIAL_POSITION = 0.3;
 const ACCESSIBILITY_STEP = 0.25;

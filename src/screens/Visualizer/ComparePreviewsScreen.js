@@ -17,7 +17,7 @@ import {
 import { showErrorToast } from '../../components/modals';
 import { colors, radii } from '../../constants';
 import { useOpenListing } from '../../features/browse/useOpenListing';
-import { clamp } from '../../features/previews/geometry';
+import { useIsOnline } from '../../features/connectivity/useIsOnline';
 import { MIN_COMPARED_COUNT } from '../../features/previews/comparison';
 import {
   useCreatePreviewCollageMutation,
@@ -26,6 +26,7 @@ import {
 import { getPreviewStone, getStoneTitle } from '../../features/previews/stones';
 import { useShareImage } from '../../features/previews/useShareImage';
 import { ROUTES } from '../../navigation/routes';
+import { clamp } from '../../utils';
 import { StoneCaption } from './StoneCaption';
 
 // A landscape room loses its sides, which makes the floor larger in a narrow column.
@@ -78,6 +79,7 @@ const ComparedPreview = ({ preview, onEnlarge }) => {
 
 const ShareCollageButton = ({ previews }) => {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const shareImage = useShareImage();
   const [createCollage, { isLoading }] = useCreatePreviewCollageMutation();
 
@@ -103,7 +105,7 @@ const ShareCollageButton = ({ previews }) => {
       variant="header"
       icon="share-variant-outline"
       label={t('visualizer.share.action')}
-      disabled={isLoading}
+      disabled={isLoading || !isOnline}
       onPress={shareCollage}
     />
   );

@@ -1,12 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  Image,
-  Modal,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   Button,
@@ -16,6 +10,7 @@ import {
   TabBarContext,
   Text,
 } from '../../components/common';
+import { ModalWindow } from '../../components/modals';
 import { colors } from '../../constants';
 import { useIsOnline } from '../../features/connectivity/useIsOnline';
 import { FULL_CROP, moveCrop, resizeCrop } from '../../features/previews/crop';
@@ -150,12 +145,7 @@ export const CropEditor = ({
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalWindow onClose={onClose}>
       {/* A modal is a separate window on Android: it needs its own gesture root, and covers the tab bar. */}
       <GestureHandlerRootView style={styles.fill}>
         <TabBarContext.Provider value={false}>
@@ -178,7 +168,7 @@ export const CropEditor = ({
           </Screen>
         </TabBarContext.Provider>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 };
 

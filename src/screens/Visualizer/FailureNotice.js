@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common';
+import { useIsOnline } from '../../features/connectivity/useIsOnline';
 import { ROUTES } from '../../navigation/routes';
 
 /** Says why the last render failed, and offers the action that can succeed. */
 export const FailureNotice = ({ preview, onRetry }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canRetry = useIsOnline() && preview.error !== 'texture_unavailable';
   const message = t(`visualizer.failure.${preview.error}`);
 
   if (preview.error === 'floor_not_found') {
@@ -27,7 +29,7 @@ export const FailureNotice = ({ preview, onRetry }) => {
       title={t('visualizer.failure.title')}
       message={message}
       actionLabel={t('common.retry')}
-      onAction={preview.error === 'texture_unavailable' ? undefined : onRetry}
+      onAction={canRetry ? onRetry : undefined}
     />
   );
 };

@@ -9,6 +9,7 @@ import {
   Screen,
   StateView,
   Text,
+  useBackOverride,
 } from '../../components/common';
 import { colors } from '../../constants';
 import {
@@ -32,6 +33,8 @@ export const MyPreviewsScreen = ({ navigation }) => {
   const [selection, setSelection] = useState(null);
   const canCompare =
     getPagedItems(query.currentData).length >= MIN_COMPARED_COUNT;
+
+  useBackOverride(selection !== null, () => setSelection(null));
 
   const openComparison = () => {
     navigation.navigate(ROUTES.ComparePreviews, {

@@ -78,7 +78,10 @@ const LoadedPreview = ({ preview, navigation }) => {
       header={<PreviewHeader preview={preview} />}
       footer={<PreviewFooter preview={preview} roomPreviews={roomPreviews} />}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <PreviewStage
           preview={preview}
           progressText={isBusy ? progressText : null}
@@ -100,7 +103,7 @@ const LoadedPreview = ({ preview, navigation }) => {
           <OtherStones
             preview={preview}
             roomPreviews={roomPreviews}
-            disabled={isBusy}
+            disabled={isBusy || !isOnline}
             onOpen={openPreview}
             onGenerate={generateStone}
           />

@@ -17,8 +17,8 @@ import { radii, sizes, spacing } from '../../../constants';
 import { useUpdateFirmMutation } from '../../../features/firms/firmsApi';
 import {
   needsReview,
-  toFirmBody,
-  toFirmValues,
+  convertValuesToBody,
+  convertFirmToValues,
 } from '../../../features/firms/firmValues';
 import { useGetMyFirmQuery } from '../../../store';
 import { ContactFields } from './ContactFields';
@@ -78,7 +78,7 @@ const ProfileForm = ({ firm, header }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [updateFirm] = useUpdateFirmMutation();
-  const form = useForm({ defaultValues: toFirmValues(firm) });
+  const form = useForm({ defaultValues: convertFirmToValues(firm) });
   const [name, gstin] = useWatch({
     control: form.control,
     name: ['name', 'gstin'],
@@ -92,7 +92,7 @@ const ProfileForm = ({ firm, header }) => {
   const saveProfile = async values => {
     const savedFirm = await updateFirm({
       id: firm.id,
-      firmChanges: toFirmBody(values),
+      firmChanges: convertValuesToBody(values),
     }).unwrap();
     showToast(
       t(

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Header, Screen, SuccessView } from '../../../components/common';
 import { useCurrentUser } from '../../../features/auth/useCurrentUser';
 import { useCreateFirmMutation } from '../../../features/firms/firmsApi';
-import { toFirmBody } from '../../../features/firms/firmValues';
+import { convertValuesToBody } from '../../../features/firms/firmValues';
 import {
   onboardingFinished,
   onboardingStepOpened,
@@ -40,7 +40,7 @@ export const OnboardingScreen = ({ navigation }) => {
 
   const submitFirm = async values => {
     try {
-      await createFirm({ newFirm: toFirmBody(values) }).unwrap();
+      await createFirm({ newFirm: convertValuesToBody(values) }).unwrap();
     } catch (submitError) {
       const failedStepIndex = findFailedStepIndex(submitError);
       if (failedStepIndex < 0) {

@@ -1,14 +1,19 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
-import { Button, Header, StepBar, Text } from '../../../components/common';
+import {
+  Button,
+  Header,
+  StepBar,
+  Text,
+  useBackOverride,
+} from '../../../components/common';
 import { applyServerError, FormScreen } from '../../../components/forms';
 import { colors, spacing } from '../../../constants';
 import { useCurrentUser } from '../../../features/auth/useCurrentUser';
-import { toFirmValues } from '../../../features/firms/firmValues';
+import { convertFirmToValues } from '../../../features/firms/firmValues';
 import {
   onboardingEdited,
   onboardingStepOpened,
@@ -23,7 +28,7 @@ const useDraftForm = () => {
   const form = useForm({
     defaultValues:
       selectOnboardingValues(store.getState()) ??
-      toFirmValues({ phone, whatsapp: phone }),
+      convertFirmToValues({ phone, whatsapp: phone }),
   });
 
   useEffect(
@@ -43,7 +48,6 @@ const useDraftForm = () => {
 export const OnboardingStep = ({ stepIndex, submitError, onSubmit }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const form = useDraftForm();
   const { name, Fields } = ONBOARDING_STEPS[stepIndex];
   const isLastStep = stepIndex === ONBOARDING_STEPS.length - 1;
@@ -54,10 +58,8 @@ export const OnboardingStep = ({ stepIndex, submitError, onSubmit }) => {
     }
   }, [form, stepIndex, submitError]);
 
-  usePreventRemove(stepIndex > 0, ({ data: { action } }) =>
-    ['GO_BACK', 'POP'].includes(action.type)
-      ? dispatch(onboardingStepOpened(stepIndex - 1))
-      : navigation.dispatch(action),
+  useBackOverride(stepIndex > 0, () =>
+    dispatch(onboardingStepOpened(stepIndex - 1)),
   );
 
   return (
