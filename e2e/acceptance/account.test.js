@@ -125,3 +125,10 @@ test('the grievance page names the contact address', async () => {
     await screen.findByRole('button', { name: /@shila\.example/ }),
   ).toBeOnTheScreen();
 });
+
+test('a user without the moderator role has no admin links', async () => {
+  await renderApp({ user: await testApi.createUser(), route: ['Account'] });
+
+  await screen.findByRole('button', { name: 'Sign out' });
+  expect(screen.queryByText('Verifications')).not.toBeOnTheScreen();
+});

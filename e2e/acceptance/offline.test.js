@@ -93,3 +93,30 @@ test('a product seen to be deleted no longer opens from the cache', async () => 
 
   expect(await screen.findByText('No internet connection')).toBeOnTheScreen();
 });
+
+describe('offline', () => {
+  const expectDisabledOffline = async (app, name) => {
+    await screen.findByRole('button', { name, disabled: false });
+    await app.setOnline(false);
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  };
+
+  test('a report cannot be sent', async () => {
+    const app = await renderApp({
+      user: await testApi.createUser(),
+      route: ['FirmProfile', { firmId: seller.firm.id }],
+    });
+    await pressButton('Report');
+    await expectDisabledOffline(app, 'Send report');
+  });
+
+  test('a listing cannot be published', async () => {
+    const app = await renderApp({ user: seller, route: ['ListingEditor'] });
+    await expectDisabledOffline(app, 'Publish');
+  });
+
+  test('a preview cannot be generated', async () => {
+    const app = await renderApp({ route: ['Visualize'] });
+    await expectDisabledOffline(app, 'Generate');
+  });
+});

@@ -95,6 +95,27 @@ test('a sixth send within the hour shows the wait and keeps the number', async (
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(phone);
 });
 
+test('a send that gets no response asks to try again and keeps the number', async () => {
+  const phone = createPhoneNumber();
+  await openSignIn();
+  await userEvent.paste(await screen.findByLabelText('Mobile number'), phone);
+  const workingFetch = global.fetch;
+  const fetchSpy = jest
+    .spyOn(global, 'fetch')
+    .mockImplementation((request, options) =>
+      request.url.endsWith('/auth/send-code')
+        ? Promise.reject(new TypeError('Network request failed'))
+        : workingFetch(request, options),
+    );
+
+  await pressButton('Send code');
+
+  await screen
+    .findByText(/Couldn't reach Shila/)
+    .finally(() => fetchSpy.mockRestore());
+  expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(phone);
+});
+
 test('a code entered offline is kept and verified after reconnecting', async () => {
   const app = await openSignIn();
   const code = await requestCode(createPhoneNumber());

@@ -59,6 +59,13 @@ test('even a small photo is re-encoded and stored in the photo directory', async
   ]);
 });
 
+test('a photo is scaled down to a long edge of 2048 pixels', async () => {
+  launchCamera.mockResolvedValue({ assets: [SMALL_PHOTO] });
+  await mediaPicker.pickPhotos({ source: 'camera' });
+  const [, maxWidth, maxHeight] = ImageResizer.createResizedImage.mock.lastCall;
+  expect([maxWidth, maxHeight]).toEqual([2048, 2048]);
+});
+
 test('photos past the limit are dropped', async () => {
   launchImageLibrary.mockResolvedValue({ assets: Array(3).fill(SMALL_PHOTO) });
   const { files } = await mediaPicker.pickPhotos({
