@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -32,7 +32,9 @@ import { RoomPicker } from './RoomPicker';
 import { SelectedStoneCard } from './SelectedStoneCard';
 import { StonePicker } from './StonePicker';
 
-const NewPreviewForm = ({ navigation, listingId }) => {
+/** The Visualize tab, and the screen that a product opens with its `listingId`. */
+export const NewPreviewScreen = ({ navigation, route }) => {
+  const listingId = route.params?.listingId;
   const { t } = useTranslation();
   const user = useCurrentUser();
   const requireSignIn = useRequireSignIn();
@@ -134,26 +136,6 @@ const NewPreviewForm = ({ navigation, listingId }) => {
         {t('visualizer.tip')}
       </Text>
     </Screen>
-  );
-};
-
-/** The Visualize tab, and the screen that a product opens with its `listingId`. */
-export const NewPreviewScreen = ({ navigation, route }) => {
-  const userId = useCurrentUser()?.id;
-  const [signOutCount, setSignOutCount] = useState(0);
-
-  // The tab stays mounted: its picked photos must survive a sign-in, but not a sign-out.
-  useEffect(
-    () => (userId ? () => setSignOutCount(count => count + 1) : undefined),
-    [userId],
-  );
-
-  return (
-    <NewPreviewForm
-      key={signOutCount}
-      navigation={navigation}
-      listingId={route.params?.listingId}
-    />
   );
 };
 
