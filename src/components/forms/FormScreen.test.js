@@ -36,7 +36,10 @@ const renderForm = ({ onSubmit = jest.fn(), isOnline = true } = {}) => {
   render(
     <Provider
       store={configureStore({
-        reducer: () => ({ connectivity: { isOnline } }),
+        reducer: () => ({
+          auth: { isSessionExpired: false },
+          connectivity: { isOnline },
+        }),
       })}
     >
       <NavigationContainer
