@@ -18,6 +18,8 @@ use crate::{jobs, realtime, routes};
 
 /// Longer than common proxies keep an idle connection, so that they never reuse a closing one.
 const KEEP_ALIVE: Duration = Duration::from_secs(75);
+/// The default of five seconds drops clients on a slow connection.
+const REQUEST_HEAD_TIMEOUT: Duration = Duration::from_secs(30);
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 25;
 
 /// The HTTP server, the job workers and the socket relay of one instance.
@@ -54,6 +56,7 @@ impl Application {
                 .configure(configure_extra_routes.clone())
         })
         .workers(worker_count)
+        .client_request_timeout(REQUEST_HEAD_TIMEOUT)
         .keep_alive(KEEP_ALIVE)
         .tcp_nodelay(true)
         .shutdown_signal(shutdown.clone().cancelled_owned())

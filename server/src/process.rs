@@ -6,7 +6,7 @@ use tokio::signal::unix::{SignalKind, signal};
 
 /// glibc's allocator keeps freed hash and image buffers in each thread's arena, without a bound.
 #[global_allocator]
-static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+static ALLOCATOR: tikv_jemallocator::Jemalloc = tikv_jemallocator::Jemalloc;
 
 /// Returns a future that completes on SIGINT or SIGTERM.
 pub fn wait_for_shutdown_signal() -> std::io::Result<impl Future<Output = ()>> {

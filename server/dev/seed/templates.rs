@@ -13,7 +13,7 @@ use super::listings::SeedListing;
 
 pub enum ListingTemplate {
     Stone(Stone),
-    Offer(Offer),
+    Offer(Box<Offer>),
 }
 
 /// A stone that is sold as slabs.
@@ -41,7 +41,7 @@ pub struct Offer {
 
 pub fn load_templates() -> serde_json::Result<HashMap<String, ListingTemplate>> {
     let stones: Vec<Stone> = serde_json::from_str(include_str!("../assets/stones.json"))?;
-    let offers: Vec<Offer> = serde_json::from_str(include_str!("offers.json"))?;
+    let offers: Vec<Box<Offer>> = serde_json::from_str(include_str!("offers.json"))?;
     let stones = stones
         .into_iter()
         .map(|stone| (stone.slug.clone(), ListingTemplate::Stone(stone)));

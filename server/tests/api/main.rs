@@ -18,6 +18,7 @@ mod contact;
 mod dashboard;
 mod enquiries;
 mod firms;
+mod jobs;
 mod legal;
 mod listings;
 mod media;
