@@ -59,11 +59,20 @@ const browserProject = {
   transform: {},
 };
 
+const servicesProject = {
+  displayName: 'services',
+  globalSetup: '<rootDir>/e2e/services/support/globalSetup.js',
+  roots: ['<rootDir>/e2e'],
+  testMatch: ['<rootDir>/e2e/services/*.test.js'],
+  transform: {},
+};
+
 module.exports = {
   testTimeout: 180_000,
   projects: [
     ...PLATFORMS.map(createUnitProject),
     ...PLATFORMS.map(createAcceptanceProject),
     browserProject,
+    servicesProject,
   ],
 };

@@ -1,16 +1,11 @@
 const { spawnSync } = require('node:child_process');
 const { SERVER_DIRECTORY } = require('./settings');
 
-/** Compiles the dev server, showing Cargo's progress, and returns the binary's path. */
-const buildDevServer = () => {
+/** Compiles one Cargo target, showing Cargo's progress, and returns the binary's path. */
+const buildBinary = targetArguments => {
   const { error, status, stdout } = spawnSync(
     'cargo',
-    [
-      'build',
-      '--example',
-      'dev_server',
-      '--message-format=json-render-diagnostics',
-    ],
+    ['build', ...targetArguments, '--message-format=json-render-diagnostics'],
     {
       cwd: SERVER_DIRECTORY,
       encoding: 'utf8',
@@ -33,4 +28,6 @@ const buildDevServer = () => {
     .findLast(message => message.executable).executable;
 };
 
-module.exports = { buildDevServer };
+const buildDevServer = () => buildBinary(['--example', 'dev_server']);
+
+module.exports = { buildBinary, buildDevServer };

@@ -7,10 +7,15 @@ const { CACHE_DIRECTORY } = require('../../dev/settings');
 
 const createPhoneNumber = () => `+917${randomInt(1e8, 1e9)}`;
 
-/** Calls the HTTP API at `apiUrl`, to arrange and inspect a test's data. */
-const createApiClient = apiUrl => {
+/**
+ * Calls the HTTP API at `apiUrl`, to arrange and inspect a test's data.
+ *
+ * @param {(phone: string) => Promise<string>} [readSmsText] Replaces `/dev/sms`.
+ */
+const createApiClient = (apiUrl, readSmsText) => {
   /**
-   * Resolves to the response body. Rejects unless the status is 2xx.
+   * Resolves to the response body. Rejects with `status` and `responseText` unless
+   * the status is 2xx.
    *
    * @param {{session?: Session, body?: object | FormData}} [options]
    */
@@ -28,16 +33,23 @@ const createApiClient = apiUrl => {
     });
     const text = await response.text();
     if (!response.ok) {
-      throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
+      const { status } = response;
+      const error = new Error(`${method} ${url} returned ${status}: ${text}`);
+      throw Object.assign(error, { status, responseText: text });
     }
     return text ? JSON.parse(text) : null;
   };
 
   const get = (url, session) => request('GET', url, { session });
 
-  const readSmsCode = async phone => {
+  const readDevSmsText = async phone => {
     const { items } = await get(`/dev/sms?phone=${encodeURIComponent(phone)}`);
-    return items[0].text.match(/\b\d{6}\b/)[0];
+    return items[0].text;
+  };
+
+  const readSmsCode = async phone => {
+    const text = await (readSmsText ?? readDevSmsText)(phone);
+    return text.match(/\b\d{6}\b/)[0];
   };
 
   /** @returns {Promise<Session>} */

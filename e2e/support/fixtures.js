@@ -32,8 +32,8 @@ const createJpeg = ({ width = 640, height = 512 } = {}) =>
     .toBuffer();
 
 /** Returns the API client, extended with functions that create fresh records. */
-const createTestApi = apiUrl => {
-  const client = createApiClient(apiUrl);
+const createTestApi = (apiUrl, readSmsText) => {
+  const client = createApiClient(apiUrl, readSmsText);
 
   /** Resolves to the session of a new user. */
   const createUser = () => client.signIn(createPhoneNumber());

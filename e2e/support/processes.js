@@ -5,17 +5,8 @@ const path = require('node:path');
 const { CACHE_DIRECTORY } = require('../../dev/settings');
 const { waitForUrl } = require('../../dev/waitForUrl');
 
-/**
- * Starts a process whose output goes to `.cache/logs/<name>.log`, and waits until
- * `readyUrl` responds. Resolves to a function that stops it.
- */
-const startProcess = async ({
-  name,
-  command,
-  commandArguments,
-  readyUrl,
-  ...options
-}) => {
+/** Starts a process whose output goes to `.cache/logs/<name>.log`. */
+const spawnProcess = ({ name, command, commandArguments, ...options }) => {
   const logPath = path.join(CACHE_DIRECTORY, 'logs', `${name}.log`);
   fs.mkdirSync(path.dirname(logPath), { recursive: true });
   const logFile = fs.openSync(logPath, 'w');
@@ -25,19 +16,33 @@ const startProcess = async ({
   });
   fs.closeSync(logFile);
   const exitPromise = once(child, 'exit');
+  const readLog = () => fs.readFileSync(logPath, 'utf8');
 
-  try {
-    await waitForUrl(
-      readyUrl,
-      () => (child.exitCode ?? child.signalCode) !== null,
-    );
-  } catch (error) {
-    throw new Error(`${error.message}\n${fs.readFileSync(logPath, 'utf8')}`);
-  }
-  return async () => {
-    child.kill('SIGKILL');
-    await exitPromise;
+  return {
+    child,
+    readLog,
+    /** Rejects with the log if the process exits before `url` responds. */
+    waitForUrl: url =>
+      waitForUrl(
+        url,
+        () => (child.exitCode ?? child.signalCode) !== null,
+      ).catch(error => {
+        throw new Error(`${error.message}\n${readLog()}`);
+      }),
+    /** Resolves to the exit code. */
+    stop: async (signal = 'SIGKILL') => {
+      child.kill(signal);
+      const [exitCode] = await exitPromise;
+      return exitCode;
+    },
   };
 };
 
-module.exports = { startProcess };
+/** Starts a process, waits for `readyUrl`, and resolves to a function that stops it. */
+const startProcess = async ({ readyUrl, ...options }) => {
+  const runningProcess = spawnProcess(options);
+  await runningProcess.waitForUrl(readyUrl);
+  return () => runningProcess.stop();
+};
+
+module.exports = { spawnProcess, startProcess };
