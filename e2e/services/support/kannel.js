@@ -46,7 +46,12 @@ const startKannel = async directory => {
   fs.writeFileSync(configPath, buildConfig(ports, accessLogPath));
 
   const spawnProgram = (command, ...commandArguments) =>
-    spawnProcess({ name: command, command, commandArguments, env: { PATH } });
+    spawnProcess({
+      name: `${command}-${ports.admin}`,
+      command,
+      commandArguments,
+      env: { PATH },
+    });
   const waitForStatus = pattern =>
     waitUntil(`Kannel's status matches ${pattern}`, async () => {
       const response = await fetch(`http://${HOST}:${ports.admin}/status.txt`);

@@ -25,7 +25,7 @@ const startSeaweedfs = async directory => {
   fs.writeFileSync(configPath, JSON.stringify({ identities: [identity] }));
 
   const server = spawnProcess({
-    name: 'seaweedfs',
+    name: `seaweedfs-${ports['s3.port']}`,
     command: 'weed',
     commandArguments: [
       'server',
