@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '../components/common';
 import { colors, radii, shadows, spacing } from '../constants';
 
-const RAISED_CIRCLE_SIZE = 46;
+const RAISED_CIRCLE_SIZE = 50;
+// Separates the circle from a teal button that scrolls under it.
+const RAISED_CIRCLE_BORDER_WIDTH = 2;
 // Android ignores touches outside a parent's bounds, so the bar includes the raised part of the circle.
-const OVERHANG = 14;
+const OVERHANG = 16;
 const MAX_BADGE_COUNT = 99;
 
 const useZeroBadgeCount = () => 0;
@@ -114,9 +116,12 @@ const styles = StyleSheet.create({
   circle: {
     width: RAISED_CIRCLE_SIZE,
     height: RAISED_CIRCLE_SIZE,
+    marginBottom: -RAISED_CIRCLE_BORDER_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
+    borderWidth: RAISED_CIRCLE_BORDER_WIDTH,
+    borderColor: colors.card,
     backgroundColor: colors.primary,
     ...shadows.raised,
   },

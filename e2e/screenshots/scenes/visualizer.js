@@ -110,18 +110,18 @@ module.exports = [
     steps: showPreviewAs({ status: 'failed', error: 'generation_timeout' }),
   },
   {
-    name: 'markFloor',
+    name: 'mark-floor',
     login,
     steps: showPreviewAs({ status: 'failed', error: 'floor_not_found' }),
   },
   {
-    name: 'adjustFloor',
+    name: 'adjust-floor',
     login,
     route: openFirstPreview('AdjustFloor'),
     states: ['loaded', 'long'],
   },
   {
-    name: 'slabSize',
+    name: 'slab-size',
     login,
     route: openFirstPreview('Preview'),
     steps: pressButton('visualizer.layout.slabSize'),
@@ -137,7 +137,7 @@ module.exports = [
       await pressButton('visualizer.compare.action')(context);
     },
   },
-  { name: 'myPreviews', login, route: ['MyPreviews'] },
+  { name: 'my-previews', login, route: ['MyPreviews'] },
   {
     name: 'compare',
     login,
