@@ -66,6 +66,16 @@ export const searchCities = query => {
 export const searchCityOptions = query =>
   searchCities(query).map(getCityOption);
 
+/** Like `searchCityOptions`, but an empty `query` lists the cities of `stateCode` first, led by its stone markets. */
+export const searchFirmCityOptions = (query, stateCode) => {
+  if (query.trim()) {
+    return searchCityOptions(query);
+  }
+  const stateCities = cities.filter(city => city.stateCode === stateCode);
+  const hubs = stateCities.filter(city => city.isHub);
+  return [...new Set([...hubs, ...stateCities, ...cities])].map(getCityOption);
+};
+
 const convertToRadians = degrees => (degrees * Math.PI) / 180;
 
 /** The great-circle distance between two `{latitude, longitude}` points. */

@@ -4,6 +4,7 @@ import {
   getCityName,
   searchCities,
   searchCityOptions,
+  searchFirmCityOptions,
 } from './cities';
 
 afterEach(() => i18n.changeLanguage('en'));
@@ -48,4 +49,21 @@ test.each([
 
 test('matches no city to a position outside India', () => {
   expect(findNearestCity({ latitude: 25.2, longitude: 55.27 })).toBeUndefined();
+});
+
+test("a firm's city options start with the stone markets of its state", () => {
+  const cityIds = searchFirmCityOptions('', '08').map(option => option.value);
+
+  expect(cityIds.slice(0, 5)).toEqual([
+    'jodhpur',
+    'kota',
+    'udaipur',
+    'kishangarh',
+    'dholpur',
+  ]);
+  expect(cityIds.indexOf('jaipur')).toBeLessThan(cityIds.indexOf('mumbai'));
+});
+
+test("a search for a firm's city ignores its state", () => {
+  expect(searchFirmCityOptions('Poona', '08')[0].value).toBe('pune');
 });

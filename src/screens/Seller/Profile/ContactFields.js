@@ -7,14 +7,19 @@ import {
   TextField,
 } from '../../../components/forms';
 import { StateMismatchNotice } from '../../../components/trust';
-import { findCity, getStateOptions } from '../../../features/city/cities';
+import {
+  findCity,
+  getStateOptions,
+  searchFirmCityOptions,
+} from '../../../features/city/cities';
 import { FIRM_RULES } from '../../../features/firms/firmRules';
-import { parseGstin } from '../../../features/firms/gstin';
+import { getGstinStateCode, parseGstin } from '../../../features/firms/gstin';
 
 export const ContactFields = ({ disabled }) => {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const [gstinText, stateCode] = useWatch({ name: ['gstin', 'state'] });
+  const { gstin } = parseGstin(gstinText);
 
   const handleCityChange = ({ target }) =>
     setValue('state', findCity(target.value).stateCode, {
@@ -27,6 +32,9 @@ export const ContactFields = ({ disabled }) => {
         name="city"
         label={t('profile.city')}
         rules={{ ...REQUIRED_CHOICE_RULES, onChange: handleCityChange }}
+        searchOptions={query =>
+          searchFirmCityOptions(query, gstin && getGstinStateCode(gstin))
+        }
         disabled={disabled}
       />
       <SelectField
@@ -36,10 +44,7 @@ export const ContactFields = ({ disabled }) => {
         rules={REQUIRED_CHOICE_RULES}
         disabled={disabled}
       />
-      <StateMismatchNotice
-        gstin={parseGstin(gstinText).gstin}
-        stateCode={stateCode}
-      />
+      <StateMismatchNotice gstin={gstin} stateCode={stateCode} />
       <TextField
         name="addressLine"
         label={t('profile.addressLine')}
