@@ -138,6 +138,16 @@ test('a photo picked offline uploads on reconnection', async () => {
   ).not.toBeOnTheScreen();
 });
 
+test('Publish is disabled while a photo uploads, and a hint says why', async () => {
+  const { device } = await openEditor(await testApi.createSeller());
+  device.mediaPicker.getUploadPart.mockReturnValueOnce(new Promise(() => {}));
+
+  await pressButton('Photos: Gallery');
+
+  await screen.findByText('Wait for the uploads to finish.');
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
 test('Retry uploads only the photo that failed', async () => {
   const { device } = await openEditor(await testApi.createSeller());
   await addPhoto();

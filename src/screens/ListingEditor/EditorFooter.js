@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, OfflineHint } from '../../components/common';
+import { Button, ButtonRow, OfflineHint, Text } from '../../components/common';
 import { createSubmitHandler } from '../../components/forms';
+import { colors } from '../../constants';
+import { useIsOnline } from '../../features/connectivity/useIsOnline';
+import { isUploadPending } from '../../features/media/mediaItems';
 
 /** Validates the form, then calls `onSave(values, status)`. */
 export const EditorFooter = ({ firm, storedStatus, onSave }) => {
@@ -10,6 +13,10 @@ export const EditorFooter = ({ firm, storedStatus, onSave }) => {
   const form = useFormContext();
   const { isSubmitting } = useFormState();
   const [submittedStatus, setSubmittedStatus] = useState(null);
+  const isOnline = useIsOnline();
+  const isUploading = useWatch({ name: ['images', 'videos'] })
+    .flat()
+    .some(isUploadPending);
 
   const submitWithStatus = status => {
     setSubmittedStatus(status);
@@ -25,13 +32,19 @@ export const EditorFooter = ({ firm, storedStatus, onSave }) => {
   const getButtonProps = (status, isAllowed) => ({
     requiresNetwork: true,
     loading: isSubmitting && submittedStatus === status,
-    disabled: !isAllowed || (isSubmitting && submittedStatus !== status),
+    disabled:
+      !isAllowed || isUploading || (isSubmitting && submittedStatus !== status),
     onPress: () => submitWithStatus(status),
   });
 
   return (
     <>
       <OfflineHint message={t('editor.offline')} />
+      {isOnline && isUploading && (
+        <Text variant="caption" color={colors.textSecondary} align="center">
+          {t('media.waitForUploads')}
+        </Text>
+      )}
       {storedStatus === 'draft' ? (
         <ButtonRow>
           <Button
@@ -49,6 +62,7 @@ export const EditorFooter = ({ firm, storedStatus, onSave }) => {
           label={t('editor.saveChanges')}
           requiresNetwork
           loading={isSubmitting}
+          disabled={isUploading}
           onPress={submitChanges}
         />
       )}
