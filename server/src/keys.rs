@@ -6,6 +6,8 @@ use hmac::{Hmac, KeyInit, Mac};
 use secrecy::{ExposeSecret, SecretString};
 use sha2::Sha256;
 
+use crate::http::ClientIp;
+
 pub struct Keys {
     root_mac: Hmac<Sha256>,
 }
@@ -38,6 +40,11 @@ impl Keys {
     /// Identifies an E.164 number in rows that outlive its account.
     pub fn compute_phone_digest(&self, phone: &str) -> String {
         self.compute_digest("phone", phone)
+    }
+
+    /// Identifies a client in a quota without storing its address.
+    pub fn compute_ip_digest(&self, client_ip: ClientIp) -> String {
+        self.compute_digest("ip", &client_ip.to_string())
     }
 
     fn create_mac(&self, purpose: &str, message: &str) -> Hmac<Sha256> {

@@ -38,6 +38,7 @@ mod shortlist;
 pub mod sms;
 pub mod state;
 pub mod storage;
+mod text;
 
 pub use application::Application;
 pub use config::Config;

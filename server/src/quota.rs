@@ -3,6 +3,8 @@
 use chrono::{DateTime, Timelike, Utc};
 use sqlx::PgExecutor;
 
+use crate::error::{ApiResult, ErrorCode};
+
 const SECONDS_PER_DAY: u32 = 24 * 60 * 60;
 const INDIA_UTC_OFFSET_SECONDS: u32 = 5 * 60 * 60 + 30 * 60;
 
@@ -13,6 +15,19 @@ pub struct DailyQuota {
 }
 
 impl DailyQuota {
+    /// Does what [`Self::try_consume`] does, but fails with `limit_code` when no unit is left.
+    pub async fn consume(
+        &self,
+        executor: impl PgExecutor<'_>,
+        subject: &str,
+        limit_code: ErrorCode,
+    ) -> ApiResult<()> {
+        if !self.try_consume(executor, subject).await? {
+            return Err(limit_code.into());
+        }
+        Ok(())
+    }
+
     /// Uses one unit of `subject`'s quota; returns false when none is left.
     ///
     /// In a transaction, the row stays locked until the end and a rollback returns the unit.

@@ -49,6 +49,8 @@ pub async fn get_user(executor: impl PgExecutor<'_>, user_id: UserId) -> sqlx::R
 }
 
 /// Serializes one user's concurrent writes. Fails with 401 if the account has just been deleted.
+///
+/// Call it before locking a firm, listing or file: account deletion locks the user first too.
 pub async fn lock_user(connection: &mut PgConnection, user_id: UserId) -> ApiResult<()> {
     sqlx::query!(
         "SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE",

@@ -118,7 +118,7 @@ async fn consume_daily_quotas(
         name: "codes",
         limit: limits.codes_per_day,
     };
-    let ip_digest = state.keys.compute_digest("ip", &client_ip.to_string());
+    let ip_digest = state.keys.compute_ip_digest(client_ip);
     if ip_quota.try_consume(&mut *connection, &ip_digest).await?
         && overall_quota.try_consume(&mut *connection, "all").await?
     {

@@ -1,4 +1,4 @@
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, delete, get, post};
 use sqlx::PgPool;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -8,7 +8,7 @@ use super::queries;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::firms::access::require_own_firm_id;
-use crate::http::ValidJson;
+use crate::http::{ValidJson, ValidQuery};
 use crate::ids::{BlockId, EnquiryId, FirmId};
 use crate::pagination::{Page, PageParams, TimeCursor};
 use crate::state::AppState;
@@ -31,8 +31,8 @@ pub fn configure(config: &mut ServiceConfig) {
 async fn list_blocks(
     state: Data<AppState>,
     user: CurrentUser,
-    filter: Query<BlockFilter>,
-    page_params: Query<PageParams>,
+    ValidQuery(filter): ValidQuery<BlockFilter>,
+    ValidQuery(page_params): ValidQuery<PageParams>,
 ) -> ApiResult<Json<Page<Block>>> {
     let cursor = page_params.decode_cursor()?;
     let blocks = queries::list_blocks(

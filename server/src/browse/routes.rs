@@ -1,5 +1,5 @@
 use actix_web::get;
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Json, Path};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::filters::ListingFilters;
@@ -39,7 +39,7 @@ async fn list_listings(
     state: Data<AppState>,
     ValidQuery(filters): ValidQuery<ListingFilters>,
     ValidQuery(text_filter): ValidQuery<TextFilter>,
-    page: Query<PageParams>,
+    ValidQuery(page): ValidQuery<PageParams>,
 ) -> ApiResult<Json<Page<ListingCard>>> {
     let listings = match text_filter.q.filter(|text| !text.is_empty()) {
         Some(text) => {

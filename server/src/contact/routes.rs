@@ -39,9 +39,9 @@ async fn create_contact_event(
     if queries::try_insert_event(&mut transaction, id, viewer.get_user_id(), &target, &body).await?
     {
         let (quota, subject) = select_quota(&state, viewer, client_ip);
-        if !quota.try_consume(&mut *transaction, &subject).await? {
-            return Err(ErrorCode::ContactDailyLimit.into());
-        }
+        quota
+            .consume(&mut *transaction, &subject, ErrorCode::ContactDailyLimit)
+            .await?;
     }
     let event = queries::find_event(&mut transaction, id, target.firm_id)
         .await?
@@ -56,7 +56,7 @@ fn select_quota(state: &AppState, viewer: Viewer, client_ip: ClientIp) -> (Daily
         Some(user) => (EVENTS_PER_USER_PER_DAY, user.quota_subject),
         None => (
             state.config.limits.contact_events_per_ip_per_day,
-            state.keys.compute_digest("ip", &client_ip.to_string()),
+            state.keys.compute_ip_digest(client_ip),
         ),
     };
     let name = "contact_event";

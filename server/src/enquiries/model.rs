@@ -2,6 +2,7 @@ use chrono::{DateTime, Utc};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use serde_with::rust::double_option;
+use serde_with::{As, DefaultOnNull};
 use utoipa::{IntoParams, ToSchema};
 use validator::Validate;
 
@@ -83,7 +84,7 @@ pub struct NewEnquiry {
     /// Required with `quantity`.
     pub quantity_unit: Option<PriceUnit>,
     pub delivery_city: Option<CityId>,
-    #[serde(default)]
+    #[serde(default, deserialize_with = "As::<DefaultOnNull>::deserialize")]
     pub contact_pref: ContactPreference,
     /// Saved as the buyer's display name.
     #[validate(length(min = 1, max = 60))]

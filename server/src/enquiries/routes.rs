@@ -4,7 +4,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::model::{Enquiry, EnquiryChanges, InboxFilter, NewEnquiry, UnreadEnquiries};
 use super::{alert, queries, respond, send};
-use crate::accounts::queries::set_display_name;
+use crate::accounts::queries::{lock_user, set_display_name};
 use crate::auth::CurrentUser;
 use crate::contact::target::ContactTarget;
 use crate::error::{ApiResult, ErrorCode};
@@ -39,6 +39,7 @@ async fn create_enquiry(
     ValidJson(body): ValidJson<NewEnquiry>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
+    lock_user(&mut transaction, buyer.id).await?;
     let target = ContactTarget::resolve(&mut transaction, body.firm_id, body.listing_id).await?;
     send::authorize_enquiry(&mut transaction, &buyer, &target).await?;
 

@@ -4,7 +4,6 @@ use sqlx::PgConnection;
 
 use super::model::{ContactPreference, NewEnquiry};
 use super::queries;
-use crate::accounts::queries::lock_user;
 use crate::auth::CurrentUser;
 use crate::contact::target::ContactTarget;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -18,6 +17,8 @@ const ENQUIRY_QUOTA: DailyQuota = DailyQuota {
 };
 
 /// Checks that `buyer` may enquire with `target`, and consumes one unit of their daily quota.
+///
+/// The caller holds the buyer's lock, so each concurrent enquiry sees the ones before it.
 pub async fn authorize_enquiry(
     connection: &mut PgConnection,
     buyer: &CurrentUser,
@@ -29,17 +30,16 @@ pub async fn authorize_enquiry(
     if queries::is_blocked(&mut *connection, buyer.id, target.firm_id).await? {
         return Err(ErrorCode::EnquiryBlocked.into());
     }
-    // The lock makes each of the buyer's concurrent enquiries see the ones before it.
-    lock_user(connection, buyer.id).await?;
     if has_recent_enquiry(connection, buyer.id, target).await? {
         return Err(ErrorCode::EnquiryDuplicate.into());
     }
-    if !ENQUIRY_QUOTA
-        .try_consume(connection, &buyer.quota_subject)
-        .await?
-    {
-        return Err(ErrorCode::EnquiryDailyLimit.into());
-    }
+    ENQUIRY_QUOTA
+        .consume(
+            connection,
+            &buyer.quota_subject,
+            ErrorCode::EnquiryDailyLimit,
+        )
+        .await?;
     Ok(())
 }
 

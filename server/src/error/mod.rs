@@ -13,6 +13,7 @@ use utoipa::ToSchema;
 pub use code::ErrorCode;
 
 const DEFAULT_RETRY_AFTER_SECONDS: u64 = 5;
+const FOREIGN_KEY_VIOLATION: &str = "23503";
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -168,6 +169,8 @@ impl From<sqlx::Error> for ApiError {
 
 fn classify_sqlstate(sqlstate: &str) -> ErrorCode {
     match sqlstate.get(..2) {
+        // The row that a write refers to was deleted after the request had read it.
+        _ if sqlstate == FOREIGN_KEY_VIOLATION => ErrorCode::NotFound,
         // Data exception: a parameter that PostgreSQL cannot represent, such as NUL in text.
         Some("22") => ErrorCode::MalformedRequest,
         // Connection failure, deadlock, exhausted resources, shutdown or statement timeout.

@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 
 use super::state_code::is_state_code;
 use crate::phone::to_ascii_digit;
+use crate::text::is_invisible_mark;
 
 const GSTIN_LENGTH: usize = 15;
 const RADIX: u32 = 36;
@@ -74,11 +75,7 @@ fn normalize_gstin(input: &str) -> String {
 
 fn is_separator(character: char) -> bool {
     let is_dash = matches!(character, '-' | '\u{2010}'..='\u{2015}' | '\u{2212}');
-    let is_invisible = matches!(
-        character,
-        '\u{AD}' | '\u{200B}'..='\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2060}'..='\u{2069}' | '\u{FEFF}'
-    );
-    character.is_whitespace() || is_dash || is_invisible
+    character.is_whitespace() || is_dash || is_invisible_mark(character)
 }
 
 /// The layout is state code, PAN, entity code, `Z` and check character.

@@ -3,6 +3,7 @@
 use chrono::Utc;
 use serde::Deserialize;
 use serde_with::rust::double_option;
+use serde_with::{As, DefaultOnNull};
 use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
@@ -13,6 +14,7 @@ use super::state_code::StateCode;
 use crate::cities::CityId;
 use crate::ids::{FirmId, UserId};
 use crate::phone::{MobileNumber, PhoneNumber};
+use crate::text::collapse_whitespace;
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -35,7 +37,7 @@ pub struct NewFirm {
     about: Option<String>,
     logo_key: Option<String>,
     certificate_key: Option<String>,
-    #[serde(default)]
+    #[serde(default, deserialize_with = "As::<DefaultOnNull>::deserialize")]
     delivery_states: Vec<StateCode>,
 }
 
@@ -157,11 +159,6 @@ impl FirmChanges {
             firm.sms_alerts_enabled = is_enabled;
         }
     }
-}
-
-/// Keeps a name on one line, and keeps a doubled space from counting as a new name.
-fn collapse_whitespace(text: &str) -> String {
-    text.split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
 fn sort_state_codes(state_codes: &[StateCode]) -> Vec<String> {

@@ -1,4 +1,4 @@
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, get, patch, post};
 use sqlx::PgConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -10,6 +10,7 @@ use super::queries;
 use super::requests::{FirmChanges, NewFirm};
 use super::reservations::sync_reservations;
 use super::submission::{announce_submission, update_review_status};
+use crate::accounts::queries::lock_user;
 use crate::auth::CurrentUser;
 use crate::error::{ApiResult, ErrorCode};
 use crate::http::{ValidJson, ValidQuery};
@@ -39,7 +40,7 @@ pub fn configure(config: &mut ServiceConfig) {
 async fn list_firms(
     state: Data<AppState>,
     ValidQuery(filter): ValidQuery<DirectoryFilter>,
-    page_params: Query<PageParams>,
+    ValidQuery(page_params): ValidQuery<PageParams>,
 ) -> ApiResult<Json<Page<FirmCard>>> {
     Ok(Json(
         directory::list_directory(&state.pool, &filter, &page_params).await?,
@@ -84,7 +85,8 @@ async fn create_firm(
 ) -> ApiResult<HttpResponse> {
     let firm = new_firm.into_record(user.id);
     let mut transaction = state.pool.begin().await?;
-    check_images(&mut transaction, &firm).await?;
+    lock_user(&mut transaction, user.id).await?;
+    attach_firm_images(&mut transaction, &firm).await?;
 
     let firm = queries::insert_firm(&mut transaction, &firm)
         .await?
@@ -120,7 +122,7 @@ async fn update_firm(
     let previous_status = firm.get_status();
     let is_profile_edit = !changes.is_settings_only();
     changes.apply_to(&mut firm);
-    check_images(&mut transaction, &firm).await?;
+    attach_firm_images(&mut transaction, &firm).await?;
 
     let is_submitted = is_profile_edit && update_review_status(&mut firm);
     let firm = queries::update_firm(&mut transaction, &firm).await?;
@@ -136,7 +138,7 @@ async fn update_firm(
     Ok(Json(Firm::new(firm, &state.keys)))
 }
 
-async fn check_images(connection: &mut PgConnection, firm: &FirmRecord) -> ApiResult<()> {
+async fn attach_firm_images(connection: &mut PgConnection, firm: &FirmRecord) -> ApiResult<()> {
     let images = [
         (MediaPurpose::Logo, "logoKey", &firm.logo_key),
         (

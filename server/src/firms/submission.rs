@@ -42,12 +42,13 @@ pub async fn announce_submission(
     owner: &CurrentUser,
     firm: &FirmRecord,
 ) -> ApiResult<()> {
-    if !SUBMISSION_QUOTA
-        .try_consume(&mut *connection, &owner.quota_subject)
-        .await?
-    {
-        return Err(ErrorCode::SubmissionLimit.into());
-    }
+    SUBMISSION_QUOTA
+        .consume(
+            &mut *connection,
+            &owner.quota_subject,
+            ErrorCode::SubmissionLimit,
+        )
+        .await?;
     let mail = SendModeratorMail {
         subject: format!("Verification requested: {}", firm.name),
         body: format!(

@@ -8,16 +8,16 @@ use futures_util::future::LocalBoxFuture;
 use heck::ToLowerCamelCase;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
-use unicode_normalization::UnicodeNormalization;
 use validator::{Validate, ValidationError, ValidationErrors, ValidationErrorsKind};
 
 use crate::error::{ApiError, ErrorCode};
+use crate::text::normalize_text;
 
 const MAX_BODY_BYTES: usize = 128 * 1024;
 
 /// A request body that passed its `#[validate]` rules. A failure is a 422 with `fields`.
 ///
-/// Every string is trimmed and loses its control characters first. A newtype reports its own
+/// Every string is trimmed and loses its unprintable characters first. A newtype reports its own
 /// field code by failing to deserialize with a snake_case message, such as `city_unknown`.
 pub struct ValidJson<T>(pub T);
 
@@ -50,15 +50,6 @@ fn normalize_strings(value: &mut Value) {
         Value::Object(members) => members.values_mut().for_each(normalize_strings),
         _ => {}
     }
-}
-
-fn normalize_text(text: &str) -> String {
-    let printable_text: String = text
-        .chars()
-        .filter(|character| !character.is_control() || matches!(character, '\n' | '\t'))
-        .nfc()
-        .collect();
-    printable_text.trim().to_owned()
 }
 
 fn convert_payload_error(error: JsonPayloadError) -> ApiError {

@@ -12,6 +12,7 @@ use crate::cities::CityId;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ValidJson;
 use crate::ids::ListingId;
+use crate::text::collapse_whitespace;
 
 const MAX_PRICE_RUPEES: i64 = 100_000_000;
 const MAX_GST_PERCENT: i64 = 40;
@@ -96,14 +97,21 @@ impl Validate for ListingPatch {
 impl ListingPatch {
     /// Applies the patch to `stored_listing`, or to an empty listing.
     pub fn apply(self, stored_listing: Option<&ListingRecord>) -> ApiResult<ListingContent> {
+        // The default status would unpublish the listing.
+        let is_published =
+            stored_listing.is_some_and(|listing| listing.status == ListingStatus::Published);
+        if is_published && self.0.get("status") == Some(&Value::Null) {
+            return Err(ApiError::invalid_field("status", "required"));
+        }
         let mut fields = match serde_json::json!(stored_listing) {
             Value::Object(stored_fields) => stored_fields,
             _ => Map::new(),
         };
         fields.extend(self.0);
         fields.retain(|_, value| !value.is_null());
-        let ValidJson(content) = ValidJson::<ListingContent>::from_value(fields.into())?;
+        let ValidJson(mut content) = ValidJson::<ListingContent>::from_value(fields.into())?;
         content.check_price_range()?;
+        content.title = collapse_whitespace(&content.title);
         Ok(content)
     }
 }

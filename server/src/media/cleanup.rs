@@ -30,6 +30,10 @@ pub async fn delete_user_files(
 /// Deletes the files that have no row in `media_references` and were last used a week ago.
 pub async fn delete_unused_files(state: &AppState) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
+    // The query reads every listing, which takes longer than a request's statement may.
+    sqlx::query!("SET LOCAL statement_timeout = '5min'")
+        .execute(&mut *transaction)
+        .await?;
     let keys = queries::delete_unused_files(&mut *transaction, UNUSED_RETENTION_DAYS).await?;
     enqueue_object_deletion(state, &mut transaction, &keys).await?;
     Ok(transaction.commit().await?)

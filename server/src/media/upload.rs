@@ -69,9 +69,9 @@ pub async fn store_upload(
         (UploadKind::Video, MediaPurpose::Listing) => VIDEO_QUOTA,
         (UploadKind::Video, _) => return Err(ErrorCode::VideoNotAllowed.into()),
     };
-    if !quota.try_consume(&state.pool, &user.quota_subject).await? {
-        return Err(ErrorCode::UploadLimit.into());
-    }
+    quota
+        .consume(&state.pool, &user.quota_subject, ErrorCode::UploadLimit)
+        .await?;
 
     let mut file = incoming_file.write_temporary_file().await?;
     match kind {

@@ -1,6 +1,6 @@
 //! The queue of firms waiting for their name and GSTIN to be verified.
 
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Json, Path};
 use actix_web::{get, post};
 use chrono::Utc;
 use serde::Deserialize;
@@ -18,7 +18,7 @@ use crate::firms::gstin::Gstin;
 use crate::firms::model::{Firm, FirmRecord, FirmStatus, ReviewStatus};
 use crate::firms::queries::update_firm;
 use crate::firms::reservations::sync_reservations;
-use crate::http::ValidJson;
+use crate::http::{ValidJson, ValidQuery};
 use crate::ids::FirmId;
 use crate::pagination::{Page, PageParams, TimeCursor};
 use crate::realtime::{Event, publish_event};
@@ -57,7 +57,7 @@ pub fn configure(config: &mut ServiceConfig) {
 async fn list_verifications(
     state: Data<AppState>,
     _: Moderator,
-    page_params: Query<PageParams>,
+    ValidQuery(page_params): ValidQuery<PageParams>,
 ) -> ApiResult<Json<Page<Firm>>> {
     let cursor = page_params.decode_cursor::<TimeCursor>()?;
     let firms = sqlx::query_as!(

@@ -27,12 +27,13 @@ pub async fn store_collage(
         let preview = get_preview(state, user.id, preview_id).await?;
         result_keys.push(preview.result_image_key.ok_or(ErrorCode::PreviewNotReady)?);
     }
-    if !ADJUSTMENT_QUOTA
-        .try_consume(&state.pool, &user.quota_subject)
-        .await?
-    {
-        return Err(ErrorCode::PreviewAdjustmentLimit.into());
-    }
+    ADJUSTMENT_QUOTA
+        .consume(
+            &state.pool,
+            &user.quota_subject,
+            ErrorCode::PreviewAdjustmentLimit,
+        )
+        .await?;
 
     let permit = COLLAGE_PERMITS
         .acquire()

@@ -8,6 +8,7 @@ use super::model::{PreviewFinish, TextureCrop};
 use super::quotas::{ATTEMPT_QUOTA, GENERATION_QUOTA};
 use super::requests::NewPreview;
 use super::rooms;
+use crate::accounts::queries::lock_user;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::ids::{ListingId, PreviewId, RoomId, UserId};
@@ -44,6 +45,7 @@ pub async fn create_preview(
     let room_id = rooms::resolve_room(state, user.id, request).await?;
 
     let mut transaction = state.pool.begin().await?;
+    lock_user(&mut transaction, user.id).await?;
     let texture = resolve_texture(&mut transaction, user.id, request).await?;
     let inserted_render = insert_preview(
         &mut transaction,
@@ -57,12 +59,13 @@ pub async fn create_preview(
         return Ok(());
     };
     for quota in [GENERATION_QUOTA, ATTEMPT_QUOTA] {
-        if !quota
-            .try_consume(&mut *transaction, &user.quota_subject)
-            .await?
-        {
-            return Err(ErrorCode::PreviewLimit.into());
-        }
+        quota
+            .consume(
+                &mut *transaction,
+                &user.quota_subject,
+                ErrorCode::PreviewLimit,
+            )
+            .await?;
     }
     enqueue_render(state, &mut transaction, render).await?;
     Ok(transaction.commit().await?)

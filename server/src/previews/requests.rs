@@ -2,7 +2,9 @@
 
 use std::ops::RangeInclusive;
 
+use chrono::{DateTime, Utc};
 use serde::Deserialize;
+use serde_with::rust::double_option;
 use utoipa::{IntoParams, ToSchema};
 use validator::{Validate, ValidationError};
 
@@ -44,11 +46,14 @@ pub struct NewPreview {
     pub finish: Option<PreviewFinish>,
 }
 
-/// Every field but `saved` renders the preview again.
+/// Every field but `saved` and `savedAt` renders the preview again.
 #[derive(Debug, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PreviewChanges {
     pub saved: Option<bool>,
+    /// Like `saved`: a time saves the preview at the server's time, and null unsaves it.
+    #[serde(default, with = "double_option")]
+    pub saved_at: Option<Option<DateTime<Utc>>>,
     /// Renders a failed or outdated preview again. It has no effect on any other.
     #[serde(default)]
     pub retry: bool,
@@ -91,6 +96,10 @@ pub struct PreviewFilter {
 }
 
 impl PreviewChanges {
+    pub fn get_saved_state(&self) -> Option<bool> {
+        self.saved.or(self.saved_at.map(|time| time.is_some()))
+    }
+
     pub fn has_adjustment(&self) -> bool {
         self.strokes.is_some()
             || self.texture_crop.is_some()

@@ -26,7 +26,7 @@ pub async fn apply_changes(
 ) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     let preview = lock_preview(&mut transaction, user.id, preview_id).await?;
-    if let Some(is_saved) = changes.saved {
+    if let Some(is_saved) = changes.get_saved_state() {
         if is_saved && !preview.has_result {
             return Err(ErrorCode::PreviewNotReady.into());
         }
@@ -34,19 +34,18 @@ pub async fn apply_changes(
     }
     if changes.has_adjustment() || (changes.retry && preview.is_retryable) {
         let subject = &user.quota_subject;
-        if !preview.is_charged
-            && !GENERATION_QUOTA
-                .try_consume(&mut *transaction, subject)
-                .await?
-        {
-            return Err(ErrorCode::PreviewLimit.into());
+        if !preview.is_charged {
+            GENERATION_QUOTA
+                .consume(&mut *transaction, subject, ErrorCode::PreviewLimit)
+                .await?;
         }
-        if !ADJUSTMENT_QUOTA
-            .try_consume(&mut *transaction, subject)
-            .await?
-        {
-            return Err(ErrorCode::PreviewAdjustmentLimit.into());
-        }
+        ADJUSTMENT_QUOTA
+            .consume(
+                &mut *transaction,
+                subject,
+                ErrorCode::PreviewAdjustmentLimit,
+            )
+            .await?;
         let render = start_revision(&mut transaction, preview_id, changes).await?;
         enqueue_render(state, &mut transaction, render).await?;
     }

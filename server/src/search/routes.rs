@@ -1,5 +1,5 @@
 use actix_web::get;
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Json};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::model::{SearchItem, SearchParams, SearchResults, SearchTab};
@@ -24,7 +24,7 @@ pub fn configure(config: &mut ServiceConfig) {
 async fn search_marketplace(
     state: Data<AppState>,
     ValidQuery(params): ValidQuery<SearchParams>,
-    page: Query<PageParams>,
+    ValidQuery(page): ValidQuery<PageParams>,
 ) -> ApiResult<Json<SearchResults>> {
     let SearchParams { q: text, tab, city } = params;
     let results = match tab {

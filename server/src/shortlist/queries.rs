@@ -34,6 +34,7 @@ pub async fn apply_changes(
     let result = sqlx::query!(
         "INSERT INTO shortlist_items (user_id, listing_id)
          SELECT $1, id FROM visible_listings WHERE id = ANY($2) ORDER BY array_position($2, id)
+         FOR KEY SHARE
          ON CONFLICT DO NOTHING",
         user_id.0,
         &changes.added_ids,

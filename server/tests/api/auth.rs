@@ -215,3 +215,18 @@ async fn a_socket_with_an_invalid_token_is_refused() {
         .unwrap_err();
     assert!(refusal.contains("not_signed_in"));
 }
+
+#[actix_web::test]
+async fn a_revoked_moderator_role_ends_for_an_existing_token() {
+    let app = TestApp::start().await;
+    let moderator = app.create_moderator().await;
+    moderator.get("/admin/reports").await.expect_status(200);
+
+    app.execute_sql("UPDATE users SET is_moderator = false")
+        .await;
+
+    moderator
+        .get("/admin/reports")
+        .await
+        .assert_error(403, "forbidden");
+}

@@ -79,3 +79,25 @@ async fn lengths_count_characters_not_bytes() {
         .await;
     response.assert_field_error("displayName", "too_long");
 }
+
+#[actix_web::test]
+async fn invisible_text_counts_as_empty() {
+    let app = TestApp::start().await;
+    let buyer = app.create_buyer().await;
+
+    let response = buyer
+        .patch("/me", json!({ "displayName": "\u{200B}" }))
+        .await;
+
+    response.assert_field_error("displayName", "required");
+}
+
+#[actix_web::test]
+async fn empty_page_parameters_count_as_absent() {
+    let app = TestApp::start().await;
+
+    for path in ["/firms?", "/listings?", "/search?q=marble&"] {
+        let response = app.visitor.get(&format!("{path}cursor=&limit=")).await;
+        assert_eq!(response.status, 200, "{path}: {}", response.body);
+    }
+}

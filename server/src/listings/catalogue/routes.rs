@@ -1,4 +1,4 @@
-use actix_web::web::{Data, Json, Query};
+use actix_web::web::{Data, Json};
 use actix_web::{get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 
@@ -31,7 +31,7 @@ async fn list_own_listings(
     state: Data<AppState>,
     user: CurrentUser,
     ValidQuery(filter): ValidQuery<CatalogueFilter>,
-    page: Query<PageParams>,
+    ValidQuery(page): ValidQuery<PageParams>,
 ) -> ApiResult<Json<Page<CatalogueItem>>> {
     let firm_id = require_own_firm_id(&user)?;
     let (cursor, row_limit) = (page.decode_cursor()?, page.get_row_limit());

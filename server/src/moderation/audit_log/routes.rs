@@ -1,4 +1,4 @@
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 
@@ -6,6 +6,7 @@ use super::model::{AuditEntry, ModerationAction, NewAuditEntry};
 use super::queries;
 use crate::auth::Moderator;
 use crate::error::{ApiResult, ErrorCode};
+use crate::http::ValidQuery;
 use crate::ids::AuditEntryId;
 use crate::moderation::access::lock_reviewed_firm;
 use crate::moderation::sanctions;
@@ -28,7 +29,7 @@ pub fn configure(config: &mut ServiceConfig) {
 async fn list_audit_entries(
     state: Data<AppState>,
     _: Moderator,
-    page_params: Query<PageParams>,
+    ValidQuery(page_params): ValidQuery<PageParams>,
 ) -> ApiResult<Json<Page<AuditEntry>>> {
     let cursor = page_params.decode_cursor()?;
     let keys =

@@ -53,6 +53,8 @@ pub struct NewReport {
 #[serde(rename_all = "camelCase")]
 pub struct Report {
     pub id: ReportId,
+    /// Null once the reporter has deleted their account.
+    pub reporter_id: Option<UserId>,
     pub target_type: ReportTargetType,
     pub target_id: Uuid,
     pub reason: ReportReason,

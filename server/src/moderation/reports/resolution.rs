@@ -6,7 +6,7 @@ use super::model::{
 use crate::auth::Moderator;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::firms::model::FirmRecord;
-use crate::ids::{ListingId, ReportId};
+use crate::ids::{ListingId, ReportId, UserId};
 use crate::moderation::access::lock_reviewed_firm;
 use crate::moderation::audit_log::model::{ModerationAction, NewAuditEntry};
 use crate::moderation::audit_log::queries::record_action;
@@ -26,8 +26,9 @@ pub async fn lock_open_report(
     let firm = lock_reviewed_firm(connection, moderator, firm_id.into()).await?;
     let report = sqlx::query_as!(
         Report,
-        "SELECT id, target_type, target_id, reason, note, status, created_at
-         FROM reports WHERE id = $1 AND status = 'open'",
+        r#"SELECT id, reporter_id AS "reporter_id: UserId", target_type, target_id, reason, note,
+                  status, created_at
+           FROM reports WHERE id = $1 AND status = 'open'"#,
         report_id.0,
     )
     .fetch_optional(connection)

@@ -1,4 +1,4 @@
-use actix_web::web::{Data, Json, Path, Query};
+use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, get, post};
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -8,9 +8,10 @@ use super::model::{NewReport, Report, ReportStatus, Resolution, ResolvedReport};
 use super::queue::{self, ReportGroup};
 use super::resolution::{apply_resolution, lock_open_report};
 use super::submission::{announce_priority, insert_report};
+use crate::accounts::queries::lock_user;
 use crate::auth::{CurrentUser, Moderator};
 use crate::error::{ApiResult, ErrorCode};
-use crate::http::ValidJson;
+use crate::http::{ValidJson, ValidQuery};
 use crate::ids::ReportId;
 use crate::pagination::{Page, PageParams};
 use crate::quota::DailyQuota;
@@ -51,12 +52,14 @@ async fn create_report(
     ValidJson(new_report): ValidJson<NewReport>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = state.pool.begin().await?;
-    if !REPORT_QUOTA
-        .try_consume(&mut *transaction, &user.quota_subject)
-        .await?
-    {
-        return Err(ErrorCode::ReportLimit.into());
-    }
+    lock_user(&mut transaction, user.id).await?;
+    REPORT_QUOTA
+        .consume(
+            &mut *transaction,
+            &user.quota_subject,
+            ErrorCode::ReportLimit,
+        )
+        .await?;
     let report = insert_report(&mut transaction, user.id, &new_report).await?;
     announce_priority(&state, &mut transaction, &report).await?;
     transaction.commit().await?;
@@ -74,8 +77,8 @@ async fn create_report(
 async fn list_reports(
     state: Data<AppState>,
     moderator: Moderator,
-    filter: Query<ReportFilter>,
-    page_params: Query<PageParams>,
+    ValidQuery(filter): ValidQuery<ReportFilter>,
+    ValidQuery(page_params): ValidQuery<PageParams>,
 ) -> ApiResult<Json<Page<ReportGroup>>> {
     let page = match filter.status.unwrap_or_default() {
         ReportStatus::Open => queue::list_open_groups(&state, &moderator, &page_params).await?,

@@ -33,11 +33,12 @@ pub async fn insert_report(
 
     let inserted_report = sqlx::query_as!(
         Report,
-        "INSERT INTO reports (reporter_id, target_type, target_id, firm_id, reason, note,
+        r#"INSERT INTO reports (reporter_id, target_type, target_id, firm_id, reason, note,
                               snapshot, image_keys)
          VALUES ($1, $2, $3, $4, $5, nullif($6, ''), $7, $8)
          ON CONFLICT (target_id, reporter_id) WHERE status = 'open' DO NOTHING
-         RETURNING id, target_type, target_id, reason, note, status, created_at",
+         RETURNING id, reporter_id AS "reporter_id: UserId", target_type, target_id, reason, note,
+                   status, created_at"#,
         reporter_id.0,
         report.target_type as _,
         report.target_id,

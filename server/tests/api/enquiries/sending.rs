@@ -209,3 +209,13 @@ async fn a_listing_of_another_firm_is_not_found() {
         .await
         .assert_error(404, "not_found");
 }
+
+#[actix_web::test]
+async fn a_null_contact_preference_means_any() {
+    let (_app, seller, buyer) = start_with_parties().await;
+    let fields = json!({ "firmId": seller.firm_id, "contactPref": null });
+
+    let response = buyer.send_enquiry(fields).await;
+
+    assert_eq!(response.expect_status(201)["contactPref"], "any");
+}

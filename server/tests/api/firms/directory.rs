@@ -1,19 +1,11 @@
-use serde_json::{Value, json};
+use serde_json::json;
 
 use crate::support::TestApp;
+use crate::support::browse::get_item_values;
 
-async fn list_names(app: &TestApp, query: &str) -> Vec<Value> {
-    let page = app
-        .visitor
-        .get(&format!("/firms?{query}"))
-        .await
-        .expect_status(200);
-    page["items"]
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|firm| firm["name"].clone())
-        .collect()
+async fn list_names(app: &TestApp, query: &str) -> Vec<String> {
+    let response = app.visitor.get(&format!("/firms?{query}")).await;
+    get_item_values(&response.expect_status(200), "name")
 }
 
 async fn create_firm(app: &TestApp, name: &str, city: &str, firm_type: &str) {

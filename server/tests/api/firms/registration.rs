@@ -126,3 +126,13 @@ async fn a_registration_mails_the_moderators() {
     let subject = &app.mailer.list_messages().await[0].subject;
     assert_eq!(subject, "Verification requested: Aravali Stones");
 }
+
+#[actix_web::test]
+async fn null_delivery_states_mean_none() {
+    let app = TestApp::start().await;
+    let buyer = app.create_buyer().await;
+
+    let seller = buyer.register_firm(json!({ "deliveryStates": null })).await;
+
+    assert_eq!(seller.get_firm().await["deliveryStates"], json!([]));
+}

@@ -5,17 +5,8 @@ use crate::support::listings::get_listing_path;
 use crate::support::{ApiResponse, Seller, TestApp};
 
 async fn list_values(seller: &Seller, query: &str, field_name: &str) -> Value {
-    let page = seller
-        .client
-        .get(&format!("/me/firm/listings?{query}"))
-        .await
-        .expect_status(200);
-    page["items"]
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field_name].clone())
-        .collect()
+    let path = format!("/me/firm/listings?{query}");
+    seller.client.list_values(&path, field_name).await
 }
 
 /// Applies `request` to every listing of `seller`.

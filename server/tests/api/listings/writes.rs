@@ -199,3 +199,49 @@ async fn a_full_catalogue_refuses_another_listing() {
         .await
         .assert_error(409, "listing_limit");
 }
+
+#[actix_web::test]
+async fn a_null_status_is_refused_instead_of_unpublishing() {
+    let app = TestApp::start().await;
+    let seller = app.create_seller().await;
+    let path = get_listing_path(&app.publish_listing(&seller, json!({})).await);
+
+    let response = seller.client.patch(&path, json!({ "status": null })).await;
+
+    response.assert_field_error("status", "required");
+}
+
+#[actix_web::test]
+async fn a_pasted_title_becomes_one_line() {
+    let app = TestApp::start().await;
+    let seller = app.create_seller().await;
+
+    let response = seller
+        .post_listing(json!({ "title": "Makrana\r\n  White" }))
+        .await;
+
+    assert_eq!(response.expect_status(201)["title"], "Makrana White");
+}
+
+#[actix_web::test]
+async fn a_published_listing_cannot_lose_its_last_image() {
+    let app = TestApp::start().await;
+    let seller = app.create_seller().await;
+    let path = get_listing_path(&app.publish_listing(&seller, json!({})).await);
+
+    let response = seller.client.patch(&path, json!({ "imageKeys": [] })).await;
+
+    response.assert_field_error("imageKeys", "image_required");
+}
+
+#[actix_web::test]
+async fn a_third_video_is_refused() {
+    let app = TestApp::start().await;
+    let seller = app.create_seller().await;
+
+    let response = seller
+        .post_listing(json!({ "videoKeys": ["a", "b", "c"] }))
+        .await;
+
+    response.assert_field_error("videoKeys", "too_many_videos");
+}

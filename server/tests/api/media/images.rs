@@ -1,5 +1,8 @@
 use image::codecs::jpeg::JpegEncoder;
-use image::{ImageEncoder, ImageFormat, Rgb, RgbImage, RgbaImage};
+use image::{
+    DynamicImage, GrayAlphaImage, GrayImage, ImageBuffer, ImageEncoder, ImageFormat, Luma, LumaA,
+    Rgb, RgbImage, RgbaImage,
+};
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
 
@@ -14,7 +17,7 @@ async fn upload_texture(app: &TestApp, bytes: Vec<u8>) -> ApiResponse {
 }
 
 /// Uploads `bytes` and downloads the URL in the response's `url_field`.
-async fn round_trip(bytes: Vec<u8>, url_field: &str) -> bytes::Bytes {
+async fn upload_and_download(bytes: Vec<u8>, url_field: &str) -> bytes::Bytes {
     let app = TestApp::start().await;
     let file = upload_texture(&app, bytes).await.expect_status(201);
     let response = app.visitor.get(file[url_field].as_str().unwrap()).await;
@@ -40,7 +43,7 @@ fn build_jpeg_with_exif() -> Vec<u8> {
 
 #[actix_web::test]
 async fn an_image_is_stored_upright() {
-    let image = decode_image(&round_trip(build_jpeg_with_exif(), "url").await);
+    let image = decode_image(&upload_and_download(build_jpeg_with_exif(), "url").await);
 
     assert_eq!(image.dimensions(), (32, 64));
     assert!(image[(16, 8)][0] < 32, "the black half must be on top");
@@ -48,7 +51,7 @@ async fn an_image_is_stored_upright() {
 
 #[actix_web::test]
 async fn an_image_loses_its_metadata() {
-    let bytes = round_trip(build_jpeg_with_exif(), "url").await;
+    let bytes = upload_and_download(build_jpeg_with_exif(), "url").await;
 
     assert!(
         !bytes
@@ -59,21 +62,53 @@ async fn an_image_loses_its_metadata() {
 
 #[actix_web::test]
 async fn a_large_image_is_scaled_to_2048_pixels() {
-    let bytes = round_trip(build_image(4096, 64, ImageFormat::Png), "url").await;
+    let bytes = upload_and_download(build_image(4096, 64, ImageFormat::Png), "url").await;
 
     assert_eq!(decode_image(&bytes).dimensions(), (2048, 32));
 }
 
+/// Uploads a single-color `image` of 8 by 8 pixels, and returns the color that is stored.
+async fn get_stored_color(image: impl Into<DynamicImage>, format: ImageFormat) -> Rgb<u8> {
+    let mut bytes = std::io::Cursor::new(Vec::new());
+    image.into().write_to(&mut bytes, format).unwrap();
+    decode_image(&upload_and_download(bytes.into_inner(), "url").await)[(4, 4)]
+}
+
 #[actix_web::test]
 async fn transparency_becomes_white() {
-    let mut png = std::io::Cursor::new(Vec::new());
-    RgbaImage::new(8, 8)
-        .write_to(&mut png, ImageFormat::Png)
-        .unwrap();
+    let color = get_stored_color(RgbaImage::new(8, 8), ImageFormat::Png).await;
 
-    let image = decode_image(&round_trip(png.into_inner(), "url").await);
+    assert_eq!(color, Rgb([255; 3]));
+}
 
-    assert_eq!(image[(4, 4)], Rgb([255; 3]));
+#[actix_web::test]
+async fn partial_transparency_is_blended_with_white() {
+    let image = GrayAlphaImage::from_pixel(8, 8, LumaA([0, 127]));
+
+    assert_eq!(
+        get_stored_color(image, ImageFormat::Png).await,
+        Rgb([128; 3])
+    );
+}
+
+#[actix_web::test]
+async fn a_greyscale_jpeg_keeps_its_brightness() {
+    let image = GrayImage::from_pixel(8, 8, Luma([128]));
+
+    assert_eq!(
+        get_stored_color(image, ImageFormat::Jpeg).await,
+        Rgb([128; 3])
+    );
+}
+
+#[actix_web::test]
+async fn a_16_bit_greyscale_png_keeps_its_brightness() {
+    let image: ImageBuffer<_, Vec<u16>> = ImageBuffer::from_pixel(8, 8, Luma([0x8080_u16]));
+
+    assert_eq!(
+        get_stored_color(image, ImageFormat::Png).await,
+        Rgb([128; 3])
+    );
 }
 
 #[actix_web::test]
@@ -81,7 +116,7 @@ async fn the_thumbnail_of_noise_is_at_most_15_kb() {
     let mut generator = StdRng::seed_from_u64(1);
     let noise = RgbImage::from_fn(512, 512, |_, _| Rgb([generator.random(); 3]));
 
-    let thumbnail = round_trip(encode_jpeg_with_exif(&noise), "thumbnailUrl").await;
+    let thumbnail = upload_and_download(encode_jpeg_with_exif(&noise), "thumbnailUrl").await;
 
     assert!(thumbnail.len() <= 15 * 1024, "{} bytes", thumbnail.len());
 }

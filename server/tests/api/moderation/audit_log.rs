@@ -1,9 +1,9 @@
 use serde_json::{Value, json};
 
-use super::Market;
+use super::Fixture;
 
-async fn list_entries(market: &Market) -> Vec<Value> {
-    let page = market
+async fn list_entries(fixture: &Fixture) -> Vec<Value> {
+    let page = fixture
         .moderator
         .get("/admin/audit-log")
         .await
@@ -13,15 +13,15 @@ async fn list_entries(market: &Market) -> Vec<Value> {
 
 #[actix_web::test]
 async fn every_action_is_logged_newest_first() {
-    let market = Market::start().await;
-    market.apply_action("dismiss").await;
-    let resolved_report = market.apply_action("hide_listing").await;
-    market
+    let fixture = Fixture::start().await;
+    fixture.apply_action("dismiss").await;
+    let resolved_report = fixture.apply_action("hide_listing").await;
+    fixture
         .moderator
         .undo_resolution(&resolved_report)
         .await
         .expect_status(204);
-    let entries = list_entries(&market).await;
+    let entries = list_entries(&fixture).await;
     let actions: Vec<_> = entries
         .iter()
         .map(|entry| entry["action"].as_str().unwrap())
@@ -34,14 +34,14 @@ async fn every_action_is_logged_newest_first() {
 
 #[actix_web::test]
 async fn an_entry_names_its_moderator_target_and_reason() {
-    let market = Market::start().await;
-    market
+    let fixture = Fixture::start().await;
+    fixture
         .moderator
         .patch("/me", json!({ "displayName": "Meera" }))
         .await
         .expect_status(200);
-    market.apply_action("hide_listing").await;
-    let entry = &list_entries(&market).await[0];
+    fixture.apply_action("hide_listing").await;
+    let entry = &list_entries(&fixture).await[0];
     assert_eq!(entry["moderatorName"], "Meera");
     assert_eq!(entry["listingTitle"], "Makrana White");
     assert_eq!(entry["reason"], "Fake stock");

@@ -11,14 +11,14 @@ use serde_json::json;
 use crate::support::{ApiClient, Seller, TestApp};
 
 /// A server with one published listing and a moderator.
-struct Market {
+struct Fixture {
     app: TestApp,
     seller: Seller,
     listing_id: String,
     moderator: ApiClient,
 }
 
-impl Market {
+impl Fixture {
     async fn start() -> Self {
         let app = TestApp::start().await;
         let seller = app.create_seller().await;

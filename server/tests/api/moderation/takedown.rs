@@ -2,7 +2,7 @@
 
 use serde_json::json;
 
-use super::Market;
+use super::Fixture;
 use crate::support::ApiClient;
 
 const LISTING_LIST_PATHS: [&str; 4] = [
@@ -21,22 +21,22 @@ struct Exposure {
 }
 
 impl Exposure {
-    async fn of_listing(market: &Market) -> Self {
-        let buyer = market.app.create_buyer().await;
-        let changes = json!({ "addedIds": [market.listing_id] });
+    async fn of_listing(fixture: &Fixture) -> Self {
+        let buyer = fixture.app.create_buyer().await;
+        let changes = json!({ "addedIds": [fixture.listing_id] });
         buyer
             .patch("/me/shortlist", changes)
             .await
             .expect_status(200);
         let listing = buyer
-            .get(&market.get_listing_path())
+            .get(&fixture.get_listing_path())
             .await
             .expect_status(200);
         let mut list_paths = LISTING_LIST_PATHS.map(String::from).to_vec();
-        list_paths.push(format!("/listing-cards?ids={}", market.listing_id));
+        list_paths.push(format!("/listing-cards?ids={}", fixture.listing_id));
         let detail_paths = vec![
-            market.get_listing_path(),
-            format!("/l/{}", market.listing_id),
+            fixture.get_listing_path(),
+            format!("/l/{}", fixture.listing_id),
             listing["images"][0]["url"].as_str().unwrap().into(),
             listing["images"][0]["thumbnailUrl"]
                 .as_str()
@@ -50,19 +50,19 @@ impl Exposure {
         }
     }
 
-    async fn of_firm(market: &Market) -> Self {
-        let logo_key = market.seller.client.upload_image("logo").await;
-        market
+    async fn of_firm(fixture: &Fixture) -> Self {
+        let logo_key = fixture.seller.client.upload_image("logo").await;
+        fixture
             .seller
             .update_firm(json!({ "logoKey": logo_key }))
             .await
             .expect_status(200);
         Self {
-            buyer: market.app.create_buyer().await,
+            buyer: fixture.app.create_buyer().await,
             list_paths: FIRM_LIST_PATHS.map(String::from).to_vec(),
             detail_paths: vec![
-                format!("/firms/{}", market.seller.firm_id),
-                format!("/f/{}", market.seller.firm_id),
+                format!("/firms/{}", fixture.seller.firm_id),
+                format!("/f/{}", fixture.seller.firm_id),
                 format!("/media/{logo_key}"),
             ],
         }
@@ -79,11 +79,11 @@ impl Exposure {
         }
     }
 
-    async fn assert_withdrawn_until_undone(&self, market: &Market, action: &str) {
+    async fn assert_withdrawn_until_undone(&self, fixture: &Fixture, action: &str) {
         self.assert_visibility(true).await;
-        let resolved_report = market.apply_action(action).await;
+        let resolved_report = fixture.apply_action(action).await;
         self.assert_visibility(false).await;
-        market
+        fixture
             .moderator
             .undo_resolution(&resolved_report)
             .await
@@ -94,50 +94,50 @@ impl Exposure {
 
 #[actix_web::test]
 async fn hiding_withdraws_the_listing_everywhere() {
-    let market = Market::start().await;
-    let exposure = Exposure::of_listing(&market).await;
+    let fixture = Fixture::start().await;
+    let exposure = Exposure::of_listing(&fixture).await;
     exposure
-        .assert_withdrawn_until_undone(&market, "hide_listing")
+        .assert_withdrawn_until_undone(&fixture, "hide_listing")
         .await;
 }
 
 #[actix_web::test]
 async fn suspending_withdraws_the_listing_everywhere() {
-    let market = Market::start().await;
-    let exposure = Exposure::of_listing(&market).await;
+    let fixture = Fixture::start().await;
+    let exposure = Exposure::of_listing(&fixture).await;
     exposure
-        .assert_withdrawn_until_undone(&market, "suspend_firm")
+        .assert_withdrawn_until_undone(&fixture, "suspend_firm")
         .await;
 }
 
 #[actix_web::test]
 async fn suspending_withdraws_the_firm_everywhere() {
-    let market = Market::start().await;
-    let exposure = Exposure::of_firm(&market).await;
+    let fixture = Fixture::start().await;
+    let exposure = Exposure::of_firm(&fixture).await;
     exposure
-        .assert_withdrawn_until_undone(&market, "suspend_firm")
+        .assert_withdrawn_until_undone(&fixture, "suspend_firm")
         .await;
 }
 
 #[actix_web::test]
 async fn a_hidden_listing_takes_no_enquiries() {
-    let market = Market::start().await;
-    market.apply_action("hide_listing").await;
-    let buyer = market.app.create_buyer().await;
+    let fixture = Fixture::start().await;
+    fixture.apply_action("hide_listing").await;
+    let buyer = fixture.app.create_buyer().await;
     let response = buyer
-        .send_enquiry(json!({ "listingId": market.listing_id }))
+        .send_enquiry(json!({ "listingId": fixture.listing_id }))
         .await;
     response.assert_error(404, "not_found");
 }
 
 #[actix_web::test]
 async fn a_suspended_firm_takes_no_enquiries() {
-    let market = Market::start().await;
-    market.apply_action("suspend_firm").await;
-    let buyer = market.app.create_buyer().await;
+    let fixture = Fixture::start().await;
+    fixture.apply_action("suspend_firm").await;
+    let buyer = fixture.app.create_buyer().await;
     for target in [
-        json!({ "listingId": market.listing_id }),
-        json!({ "firmId": market.seller.firm_id }),
+        json!({ "listingId": fixture.listing_id }),
+        json!({ "firmId": fixture.seller.firm_id }),
     ] {
         buyer
             .send_enquiry(target)

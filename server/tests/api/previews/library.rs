@@ -4,16 +4,6 @@ use shila_server::previews::cleanup::delete_expired_previews;
 use super::*;
 use crate::support::get_preview_path;
 
-async fn list_values(client: &ApiClient, path: &str, field_name: &str) -> Value {
-    let page = client.get(path).await.expect_status(200);
-    page["items"]
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field_name].clone())
-        .collect()
-}
-
 async fn generate_saved_preview(client: &ApiClient, overrides: Value) -> Value {
     let preview = client.generate_preview(overrides).await;
     client
@@ -57,11 +47,13 @@ async fn my_previews_lists_only_saved_ones_by_default() {
     let saved_preview = generate_saved_preview(&buyer, json!({})).await;
     let unsaved_preview = buyer.generate_preview(json!({})).await;
     assert_eq!(
-        list_values(&buyer, "/me/previews", "id").await,
+        buyer.list_values("/me/previews", "id").await,
         json!([saved_preview["id"]])
     );
     assert_eq!(
-        list_values(&buyer, "/me/previews?includeUnsaved=true", "id").await,
+        buyer
+            .list_values("/me/previews?includeUnsaved=true", "id")
+            .await,
         json!([unsaved_preview["id"], saved_preview["id"]])
     );
 }
@@ -82,7 +74,7 @@ async fn the_room_filter_lists_the_previews_of_one_photo() {
         first_preview["roomGroupId"].as_str().unwrap()
     );
     assert_eq!(
-        list_values(&buyer, &path, "id").await,
+        buyer.list_values(&path, "id").await,
         json!([last_preview["id"], first_preview["id"]])
     );
 }
@@ -99,7 +91,7 @@ async fn the_cursor_continues_the_list() {
         page["nextCursor"].as_str().unwrap()
     );
     assert_eq!(
-        list_values(&buyer, &path, "id").await,
+        buyer.list_values(&path, "id").await,
         json!([oldest_preview["id"]])
     );
 }
@@ -117,7 +109,7 @@ async fn used_rooms_lists_each_upload_once_and_no_sample_room() {
         buyer.generate_preview(body).await;
     }
     assert_eq!(
-        list_values(&buyer, "/me/preview-rooms", "imageKey").await,
+        buyer.list_values("/me/preview-rooms", "imageKey").await,
         json!([room_key])
     );
 }
@@ -206,4 +198,20 @@ async fn deleting_the_account_deletes_its_previews_and_their_files() {
     let count_query = sqlx::query_scalar::<_, i64>("SELECT count(*) FROM previews");
     assert_eq!(count_query.fetch_one(&app.pool).await.unwrap(), 0);
     assert_eq!(get_file_statuses(&app.visitor, &preview).await, [404; 4]);
+}
+
+#[actix_web::test]
+async fn setting_saved_at_saves_a_preview() {
+    let app = start_with_fixed_image().await;
+    let buyer = app.create_buyer().await;
+    let preview = buyer.generate_preview(json!({})).await;
+
+    buyer
+        .update_preview(&preview, json!({ "savedAt": preview["createdAt"] }))
+        .await;
+
+    assert_eq!(
+        buyer.list_values("/me/previews", "id").await,
+        json!([preview["id"]])
+    );
 }

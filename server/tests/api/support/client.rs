@@ -54,6 +54,13 @@ impl ApiClient {
         ApiResponse::receive(self.build_request(Method::GET, path)).await
     }
 
+    /// Returns the array of each item's `field_name` on the page at `path`.
+    pub async fn list_values(&self, path: &str, field_name: &str) -> Value {
+        let page = self.get(path).await.expect_status(200);
+        let items = page["items"].as_array().unwrap();
+        items.iter().map(|item| item[field_name].clone()).collect()
+    }
+
     pub async fn post(&self, path: &str, body: Value) -> ApiResponse {
         ApiResponse::receive(self.build_request(Method::POST, path).json(&body)).await
     }
