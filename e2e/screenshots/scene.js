@@ -92,10 +92,9 @@ const resolveValue = (value, argument) =>
  */
 const visitScene = async (
   { api, browser, previewUrl },
-  { scene, stateName, language, viewport },
+  { scene, stateName, state = STATES[stateName], language, viewport },
   capture,
 ) => {
-  const state = STATES[stateName];
   const isAffected = request => {
     const { pathname } = new URL(request.url());
     return (
