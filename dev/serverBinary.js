@@ -1,8 +1,8 @@
 const { spawnSync } = require('node:child_process');
 const { SERVER_DIRECTORY } = require('./settings');
 
-/** Compiles one Cargo target, showing Cargo's progress, and returns the binary's path. */
-const buildBinary = targetArguments => {
+/** Compiles `targetArguments`, showing Cargo's progress, and returns the path of the binary `name`. */
+const buildBinary = (name, targetArguments) => {
   const { error, status, stdout } = spawnSync(
     'cargo',
     ['build', ...targetArguments, '--message-format=json-render-diagnostics'],
@@ -25,9 +25,11 @@ const buildBinary = targetArguments => {
     .trim()
     .split('\n')
     .map(line => JSON.parse(line))
-    .findLast(message => message.executable).executable;
+    .find(message => message.executable && message.target.name === name)
+    .executable;
 };
 
-const buildDevServer = () => buildBinary(['--example', 'dev_server']);
+const buildDevServer = () =>
+  buildBinary('dev_server', ['--example', 'dev_server']);
 
 module.exports = { buildBinary, buildDevServer };

@@ -76,6 +76,7 @@ describe('a buyer', () => {
     await openListing(buyer);
     await fillInForm();
     await pressButton('Send enquiry');
+    await screen.findByText('Enquiry sent');
     await pressButton('Back');
     await pressButton('Enquire');
 

@@ -10,12 +10,15 @@ const VARIANT = { language: 'en', viewport: { width: 390, height: 844 } };
 const measureScene = async (environment, scene) => {
   const heldRoutes = [];
   const roundTrips = [];
+  const answeredUrls = new Set();
   const state = {
     holdsRequests: true,
-    handleRequest: route =>
-      route.request().url().includes('cursor=')
-        ? route.continue()
-        : heldRoutes.push(route),
+    handleRequest: route => {
+      const url = route.request().url();
+      // A further page or a refresh arrives after the screen is shown.
+      const isBackground = url.includes('cursor=') || answeredUrls.has(url);
+      return isBackground ? route.continue() : heldRoutes.push(route);
+    },
   };
   const problems = await visitScene(
     environment,
@@ -23,6 +26,7 @@ const measureScene = async (environment, scene) => {
     async (page, waitForIdle) => {
       while (heldRoutes.length > 0) {
         const routes = heldRoutes.splice(0);
+        routes.forEach(route => answeredUrls.add(route.request().url()));
         roundTrips.push(
           routes.map(route => new URL(route.request().url()).pathname),
         );

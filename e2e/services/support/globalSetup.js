@@ -1,5 +1,10 @@
 const { buildBinary } = require('../../../dev/serverBinary');
 
 module.exports = () => {
-  process.env.SERVER_BINARY ??= buildBinary(['--bin', 'shila-server']);
+  // With the example, Cargo resolves the tests' features and reuses their compiled dependencies.
+  process.env.SERVER_BINARY ??= buildBinary('shila-server', [
+    '--bins',
+    '--example',
+    'dev_server',
+  ]);
 };
