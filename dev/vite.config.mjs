@@ -36,7 +36,9 @@ const proxy = {
   '^/(?!@|assets/|device/|preview/|logins\\.json)': {
     target: apiUrl,
     bypass: request =>
-      request.headers.accept?.includes('text/html') ? '/index.html' : undefined,
+      request.url === '/' || request.headers.accept?.includes('text/html')
+        ? '/index.html'
+        : undefined,
   },
 };
 

@@ -22,7 +22,7 @@ use tracing_subscriber::EnvFilter;
 
 use crate::stand_ins::{MemoryMailer, MemorySmsSender};
 
-const DEFAULT_LOG_FILTER: &str = "warn,dev_server=info";
+const DEFAULT_LOG_FILTER: &str = "warn,dev_server=info,tracing_actix_web=off";
 
 #[derive(Parser)]
 struct Arguments {

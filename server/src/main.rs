@@ -18,7 +18,8 @@ use shila_server::{
 use sqlx::{Connection, PgConnection};
 use tracing_subscriber::EnvFilter;
 
-const DEFAULT_LOG_FILTER: &str = "warn,shila_server=info";
+/// `tracing_actix_web` would log each error again, with details that can quote user input.
+const DEFAULT_LOG_FILTER: &str = "warn,shila_server=info,tracing_actix_web=off";
 
 /// The Shila API server. It reads its settings from the environment.
 #[derive(Parser)]
