@@ -17,6 +17,8 @@ export const closeApp = async () => {
     await persistor.flush();
     persistor.pause();
     store.dispatch(api.util.resetApiState());
+    // The store notifies on the next frame, which must come before Jest's teardown.
+    await new Promise(requestAnimationFrame);
   }
 };
 
